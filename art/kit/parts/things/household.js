@@ -1,0 +1,112 @@
+// Pots, jars and other things of the house.
+import {join, rod, rods, soften} from '../../../engine/cut.js';
+import {shade} from '../../../engine/palette.js';
+import {along, bothSides, box, oval, petal, symmetric, taper} from '../../../engine/shapes.js';
+import {BRIGHT, DEEP, FINE, beads, hoop, paned, points, slab} from '../../shared/ornaments.js';
+
+export function waterJar(pen, {glass = 'orange', filled = 'sky'}) {
+  pen.glass(rods(bothSides(['30,-190 74,-190 68,-136']), 14), glass, DEEP);
+  pen
+    .glass(
+      symmetric('0,-216 44,-216! 30,-182 70,-136 74,-76 36,0! 0,0'),
+      glass,
+      paned('-90,-130 0,-120 90,-130', '-90,-90 0,-80 90,-90'),
+    )
+    .dots(along('-70,-108 0,-100 70,-108', 20), 6, shade('cream'));
+  pen.glass(oval(0, -216, 44, 12), filled, FINE);
+}
+
+export function jug(pen, {glass = 'teal', pouring}) {
+  if (pouring) pen.glass(taper('92,-14 122,30 128,150', 12, 28), pouring, FINE);
+  const vessel = pen.at(0, 0, {turn: pouring ? 48 : 0});
+  vessel.glass(rod('-28,-58 -82,-52 -86,0 -50,34', 16), glass, DEEP);
+  vessel
+    .glass(
+      '-38,-82! 10,-78 58,-88! 34,-44 62,20 36,84! -36,84! -62,20 -32,-44',
+      glass,
+      paned('-70,0 0,8 70,0', '-70,34 0,42 70,34'),
+    )
+    .dots(along('-56,19 0,25 56,19', 19), 5, shade('cream'));
+}
+
+export function ointmentJar(pen, {glass = 'white'}) {
+  pen.glass(
+    symmetric('0,-44 36,-44! 60,-6 46,44 20,66! 38,86! 0,86'),
+    glass,
+    paned(...bothSides(['14,-50 24,0 6,90'])),
+  );
+  pen
+    .glass(symmetric('0,-78 30,-66 46,-40! 0,-38'), 'gold', BRIGHT)
+    .dots(along('-32,-50 32,-50', 16), 4, shade('ruby'));
+  beads(pen, [[0, -86]], 12, 'ruby');
+}
+
+export function bowl(pen, {glass = 'teal', filled = 'cream'}) {
+  pen
+    .glass(symmetric('0,-66 104,-66! 84,-26 44,-10! 48,0! 0,0'), glass, BRIGHT)
+    .dots(along('-80,-40 0,-26 80,-40', 20), 4.5, shade('light'));
+  pen.glass(oval(0, -66, 104, 22), glass, DEEP);
+  pen.glass(oval(0, -64, 86, 14), filled, FINE);
+}
+
+export function basinAndTowel(pen, {glass = 'orange'}) {
+  bowl(pen, {glass, filled: 'sky'});
+  pen
+    .glass('30,-60! 60,-80 100,-76 114,-40 114,20! 44,24! 42,-30', 'white', BRIGHT)
+    .lines(['44,8 114,4', '44,-6 114,-10'], 7, shade('blue'));
+}
+
+export function woodenSpoon(pen, {glass = 'tan'}) {
+  pen
+    .glass(soften(join(rod('0,-90 0,80', 18), oval(0, -120, 34, 46)), 14), glass, BRIGHT)
+    .wash(oval(0, -122, 22, 32), shade(glass, -0.9));
+}
+
+export function cookingPot(pen, {glass = 'orange'}) {
+  [-44, 0, 44].forEach(x => pen.at(x, -130).glass(petal('0,0 -10,-30 8,-60 0,-92', 20), 'white', FINE));
+  [-92, 92].forEach(x => pen.glass(hoop(x, -86, 24, 11), 'steel', FINE));
+  pen.glass(symmetric('0,-116 78,-116! 92,-60 60,0! 0,0'), glass, paned(...bothSides(['30,-120 38,-60 24,6'])));
+  pen.glass(rod('-82,-118 82,-118', 20), glass, DEEP);
+}
+
+export function bucket(pen, {glass = 'brown'}) {
+  pen.glass(rod('-68,-124 -48,-188 0,-208 48,-188 68,-124', 11), 'steel', FINE);
+  pen.glass(symmetric('0,-126 72,-126! 56,-4! 0,2'), glass, paned(...bothSides(['24,-130 18,8'])));
+  pen.glass(rods(['-66,-88 0,-80 66,-88', '-58,-32 0,-24 58,-32'], 12), 'steel', FINE);
+  pen.glass(oval(0, -126, 72, 17), 'sky', BRIGHT);
+}
+
+export function barrel(pen, {glass = 'brown', filled = 'tan'}) {
+  pen.glass(
+    symmetric('0,-190 62,-190! 84,-96 62,-4! 0,2'),
+    glass,
+    paned(...bothSides(['14,-196 20,-96 14,8', '40,-196 56,-96 40,8'])),
+  );
+  pen.glass(rods(['-76,-146 0,-136 76,-146', '-76,-52 0,-42 76,-52'], 15), 'steel', FINE);
+  pen.glass(oval(0, -190, 62, 16), filled, BRIGHT);
+}
+
+export function sack(pen, {glass = 'tan'}) {
+  pen
+    .glass(
+      symmetric('0,-206 22,-218 52,-210! 26,-164! 78,-106 92,-36 60,-2 0,0'),
+      glass,
+      paned(...bothSides(['8,-166 42,-90 38,6'])),
+    )
+    .lines(bothSides(['8,-170 18,-206']));
+  pen.glass(rods(['-28,-164 28,-164', '16,-162 44,-140 48,-112'], 12), 'gold', FINE);
+}
+
+export function ropeCoil(pen, {glass = 'tan'}) {
+  [oval(-12, 60, 50, 72), oval(12, 64, 50, 76), '0,-10 50,30 78,110 70,180', '-18,-8 18,-8'].forEach(line =>
+    pen.glass(rod(line, 17), glass, FINE).lines(along(line, 15).map(([x, y]) => `${x - 6},${y - 5} ${x + 6},${y + 5}`)),
+  );
+}
+
+export function padlock(pen, {glass = 'gold'}) {
+  pen.glass(hoop(0, -44, 50, 19), 'steel', BRIGHT);
+  pen
+    .glass(slab(-68, -34, 136, 116, 20), glass, BRIGHT)
+    .wash(join(oval(0, 12, 15), points('0,6 12,56 -12,56')))
+    .dots(box(-50, -16, 100, 80), 5);
+}
