@@ -1,7 +1,7 @@
 // Heights and rocks. Ranges span the window from the middle of their horizon; the rest stand on their base.
 import {scallop} from '../../../engine/cut.js';
-import {bothSides, oval, range, spokes, symmetric} from '../../../engine/shapes.js';
-import {archway, corners} from '../../shared/scenery.js';
+import {bothSides, oval, range, symmetric} from '../../../engine/shapes.js';
+import {corners} from '../../shared/scenery.js';
 import {hill} from './land.js';
 import {palm} from './plants.js';
 

@@ -4,7 +4,7 @@ import {shade} from '../../../engine/palette.js';
 import {jitter} from '../../../engine/pen.js';
 import {bothSides, box, oval, petal, polar, range, spokes, star, symmetric, taper} from '../../../engine/shapes.js';
 import {corners, eachSide, inTurn, twinCorners} from '../../shared/scenery.js';
-import {leaf, palm} from './plants.js';
+import {palm} from './plants.js';
 
 function boughs(pen, glass, girth = 40) {
   pen
