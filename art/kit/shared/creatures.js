@@ -1,7 +1,7 @@
-// Eyes, ears and legs that the animals share.
+// Eyes, ears, wings and legs that the animals share.
 import {join, rod, soften} from '../../engine/cut.js';
 import {LEAD, shade} from '../../engine/palette.js';
-import {box, oval, petal, taper} from '../../engine/shapes.js';
+import {box, oval, petal, range, taper} from '../../engine/shapes.js';
 
 export function eyes(surface, centres, radius = 5) {
   centres.forEach(([x, y]) =>
@@ -45,11 +45,28 @@ export function fourLegged(pen, trunk, glass, {hind, fore, height, width, hoof})
   [hindleg(hind + width * 0.95), foreleg(fore - width * 0.9)].forEach(leg =>
     shod(pen.glass(leg, glass, {lead: 5, tone: -0.6})),
   );
+  const haunch = [
+    [0.7, 0.55],
+    [1.05, 1.05],
+    [0.2, 1.38],
+    [-1.6, 1.3],
+  ]
+    .map(([out, up]) => `${hind + width * out},${-height * up}`)
+    .join(' ');
   const cuts = [
-    `${hind + width * 0.7},${-height * 0.55} ${hind + width * 1.15},${-height * 1.2} ${hind - width},${-height * 3}`,
-    `${fore - width * 0.5},${-height * 0.55} ${fore - width * 0.85},${-height * 1.2} ${fore - width * 0.3},${-height * 3}`,
+    haunch,
+    `${fore - width * 0.5},${-height * 0.55} ${fore - width * 0.95},${-height * 1.15} ${fore - width * 0.6},${-height * 1.6} ${fore - width},${-height * 3}`,
   ];
   return shod(
     pen.glass(soften(join(trunk, hindleg(hind), foreleg(fore)), 8), glass, {lead: 6, tone: 0.3, vary: 0.25, cuts}),
+  );
+}
+
+export function raisedWing(pen, glass) {
+  range(5).forEach(i =>
+    pen.glass(petal(`0,0 ${-66 + i * 13},${-14 - i * 19} ${-140 + i * 14},${-40 - i * 34}`, 38), glass, {
+      lead: 4.5,
+      tone: i * 0.3 - 0.5,
+    }),
   );
 }

@@ -29,7 +29,7 @@ export function dove(pen, {glass = 'white', branch}) {
       [96, 10, 220],
       [98, 14, 110],
       [100, 32, 170],
-    ].forEach(([x, y, turn]) => leaf(pen.at(x, y, {turn, scale: 0.5}), {glass: 'lime'}));
+    ].forEach(([x, y, turn]) => pen.at(x, y, {turn}).glass(petal('0,0 2,-18 0,-36', 15), 'lime', {lead: 3}));
   }
   pen.glass('66,-27! 88,-18! 66,-12!', 'orange', {lead: 3.5});
   eyes(
@@ -59,6 +59,7 @@ function darkBird(pen, beak) {
   foldedWing(pen.at(-4, -82, {turn: -20}), 'night');
 }
 
+/** `carries` may be "bread". */
 export function raven(pen, {carries}) {
   darkBird(pen, 'grey');
   if (carries === 'bread')
@@ -79,14 +80,14 @@ export function eagle(pen, {glass = 'brown'}) {
       }),
     );
     side.glass('20,-150! 70,-176 122,-204! 96,-140 30,-90!', glass, BRIGHT);
-    side.glass(points('0,-60 22,-60 42,-14 0,-6'), 'white', FINE);
+    side.glass(points('0,-60 22,-60 42,-14 0,-6'), 'tan', FINE);
     side.glass(rods(['20,-50 24,-14! 10,-2', '24,-14 25,0', '24,-14 40,-3'], 10), 'gold', FINE);
   }
   pen
     .glass(oval(0, -104, 42, 64), glass, BRIGHT)
     .lines(points('-16,-104 16,-104 0,-78').map(([x, y]) => `${x - 10},${y} ${x},${y + 10} ${x + 10},${y}`));
   eyes(
-    pen.glass('-34,-134! -28,-190 4,-214 36,-198 32,-166 34,-134! 16,-144! 0,-126! -16,-144!', 'white', BRIGHT),
+    pen.glass('-34,-134! -28,-190 4,-214 36,-198 32,-166 34,-134! 16,-144! 0,-126! -16,-144!', 'tan', BRIGHT),
     [[14, -190]],
     6,
   );

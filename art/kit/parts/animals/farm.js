@@ -2,10 +2,10 @@
 import {join, rod, rods, scallop} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {bothSides, oval, petal, symmetric, taper} from '../../../engine/shapes.js';
-import {ears, eyes, fourLegged, ringedEyes} from '../../shared/creatures.js';
+import {ears, eyes, fourLegged, raisedWing, ringedEyes} from '../../shared/creatures.js';
 import {BRIGHT, DEEP, FINE, points} from '../../shared/ornaments.js';
 
-function cattle(pen, glass, {horn, patches}) {
+function cattle(pen, glass, {horn, patches, winged}) {
   pen.glass(rod('-118,-176 -144,-150 -146,-96', 11), glass, FINE);
   pen.glass(petal('-146,-112 -148,-84 -142,-54', 24), 'chestnut', FINE);
   const coat = fourLegged(pen, '-130,-150 -100,-196 0,-192 70,-206 120,-170 110,-96 50,-68 -70,-72', glass, {
@@ -19,6 +19,7 @@ function cattle(pen, glass, {horn, patches}) {
     ['-110,-200 -56,-196 -62,-150 -104,-140', '-20,-150 20,-160 34,-112 -4,-92 -28,-116'].forEach(patch =>
       coat.wash(patch, shade(patches)),
     );
+  if (winged) raisedWing(pen.at(30, -160), winged);
   const head = pen.at(118, -190, {turn: -6});
   if (horn)
     bothSides([`22,-40 ${30 + horn * 0.7},-52 ${32 + horn},${-58 - horn * 0.7}`]).forEach(line =>
@@ -33,8 +34,9 @@ function cattle(pen, glass, {horn, patches}) {
   head.glass(scallop(oval(0, -48, 14, 4), 9), patches ?? glass, {lead: 4});
 }
 
-export function ox(pen, {glass = 'brown'}) {
-  cattle(pen, glass, {horn: 54});
+/** `winged` names the glass of an evangelist's wing. */
+export function ox(pen, {glass = 'brown', winged}) {
+  cattle(pen, glass, {horn: 54, winged});
 }
 
 export function cow(pen, {glass = 'white', patches = 'brown'}) {

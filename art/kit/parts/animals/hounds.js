@@ -2,7 +2,7 @@
 import {join, rod} from '../../../engine/cut.js';
 import {LEAD, shade} from '../../../engine/palette.js';
 import {bothSides, oval, petal, star, symmetric, taper} from '../../../engine/shapes.js';
-import {eyes, fourLegged, ringedEyes} from '../../shared/creatures.js';
+import {eyes, fourLegged} from '../../shared/creatures.js';
 import {BRIGHT, DEEP, FINE, paned, points} from '../../shared/ornaments.js';
 
 function houndBody(pen, glass) {
@@ -15,7 +15,7 @@ function houndBody(pen, glass) {
 }
 
 function snout(head) {
-  ringedEyes(head, points('-18,-8 20,-8'), 6)
+  eyes(head, points('-18,-8 20,-8'), 6.5)
     .feature(oval(3, 19, 10, 7), LEAD)
     .features(['3,22 -3,34 -14,30', '3,22 9,34 19,30']);
 }

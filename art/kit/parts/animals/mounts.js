@@ -1,9 +1,9 @@
 // Animals to ride, facing right. Whole ones stand on the origin, and `saddle` names a blanket's glass.
-import {join, rod, scallop} from '../../../engine/cut.js';
+import {join, rod, scallop, soften} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {along, oval, petal, star} from '../../../engine/shapes.js';
+import {along, box, oval, petal, star, taper} from '../../../engine/shapes.js';
 import {ears, eyes, fourLegged, ringedEyes} from '../../shared/creatures.js';
-import {DEEP, FINE, paned} from '../../shared/ornaments.js';
+import {BRIGHT, DEEP, FINE, paned} from '../../shared/ornaments.js';
 
 function blanket(pen, glass) {
   pen
@@ -25,8 +25,23 @@ export function donkey(pen, {glass = 'grey'}) {
     .wash('-24,-50! 20,-56! 18,-26! 4,-36! -6,-22!', shade('black'));
 }
 
-/** A rider sits at 0,-250. */
-export function horse(pen, {glass = 'white', mane = 'tan', saddle}) {
+const DONKEY_TRUNK =
+  '-122,-156 -86,-202 -10,-196 50,-202 92,-254 134,-290 174,-272 200,-232 218,-198 198,-172 166,-180 130,-200! 112,-150 76,-100 -10,-88 -88,-104';
+
+function wholeDonkey(pen, glass, saddle, layCoat) {
+  pen.glass(rod('-110,-176 -134,-160 -142,-130', 12), glass, FINE);
+  pen.glass(petal('-140,-144 -146,-116 -144,-88', 26), 'black', FINE);
+  pen.glass(rod('46,-206 78,-258 120,-290', 30), 'black', paned('44,-244 90,-220', '76,-284 110,-246'));
+  ears(pen, ['126,-276 104,-324 100,-376', '142,-276 146,-326 164,-372'], 33, glass);
+  ringedEyes(layCoat().wash(oval(204, -190, 38), shade('cream')), [[158, -244]], 7)
+    .dots([[203, -206]], 4)
+    .features(['174,-198 186,-186 204,-185']);
+  if (saddle) blanket(pen.at(-8, -198, {scale: 0.9}), saddle);
+}
+
+/** A rider sits at 0,-250. `horn` names the glass of a unicorn's horn. */
+export function horse(pen, {glass = 'white', mane = 'tan', saddle, horn}) {
+  if (horn) pen.glass(taper('184,-348 246,-440', 24, 3), horn, paned('180,-384 226,-372', '200,-412 240,-398'));
   pen.glass(
     '-120,-236! -172,-226 -192,-150 -204,-74! -158,-104 -144,-180',
     mane,
@@ -49,24 +64,20 @@ export function horse(pen, {glass = 'white', mane = 'tan', saddle}) {
 
 /** A rider sits at 0,-200. */
 export function standingDonkey(pen, {glass = 'grey', saddle}) {
-  pen.glass(rod('-110,-176 -136,-150 -140,-104', 12), glass, FINE);
-  pen.glass(petal('-140,-120 -142,-92 -136,-60', 26), 'black', FINE);
-  pen.glass(rod('52,-204 82,-254 122,-286', 28), 'black', paned('44,-244 90,-220', '76,-284 110,-246'));
-  ears(pen, ['126,-276 104,-324 100,-376', '142,-276 146,-326 164,-372'], 33, glass);
-  const coat = fourLegged(
-    pen,
-    '-122,-156 -86,-202 -10,-196 50,-202 92,-254 134,-290 174,-272 200,-232 218,-198 198,-172 166,-180 130,-200! 112,-150 76,-100 -10,-88 -88,-104',
-    glass,
-    {hind: -86, fore: 74, height: 126, width: 45, hoof: 'black'},
+  wholeDonkey(pen, glass, saddle, () =>
+    fourLegged(pen, DONKEY_TRUNK, glass, {hind: -86, fore: 74, height: 126, width: 45, hoof: 'black'}),
   );
-  ringedEyes(
-    coat.wash(oval(204, -190, 38), shade('cream')).wash(oval(0, -86, 44, 20), shade('cream')),
-    [[158, -244]],
-    7,
-  )
-    .dots([[203, -206]], 4)
-    .features(['174,-198 186,-186 204,-185']);
-  if (saddle) blanket(pen.at(-8, -198, {scale: 0.9}), saddle);
+}
+
+/** A rider sits at 0,-110. */
+export function lyingDonkey(pen, {glass = 'grey', saddle}) {
+  const lowered = pen.at(0, 88);
+  wholeDonkey(lowered, glass, saddle, () => lowered.glass(DONKEY_TRUNK, glass, BRIGHT));
+  for (const x of [-84, 66])
+    pen
+      .at(x, 0)
+      .glass(soften(join(oval(0, -40, x < 0 ? 42 : 28, 38), rod('-6,-12 62,-12', 24)), 8), glass, BRIGHT)
+      .wash(box(56, -30, 24, 32), shade('black'));
 }
 
 /** A rider sits at -10,-335. */

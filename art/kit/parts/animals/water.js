@@ -5,6 +5,7 @@ import {bothSides, oval, petal} from '../../../engine/shapes.js';
 import {eyes} from '../../shared/creatures.js';
 import {BRIGHT, DEEP, FINE, hoop, paned, points} from '../../shared/ornaments.js';
 
+/** `carries` may be "ring". */
 export function fish(pen, {glass = 'sky', fins = 'teal', carries}) {
   pen.glass('-60,0! -122,-46! -108,0 -122,46!', fins, paned('-60,0 -120,0'));
   pen.glass('-36,-26! -22,-66! 36,-40! 20,36! -20,60! -24,26!', fins, DEEP);
@@ -18,8 +19,8 @@ export function fish(pen, {glass = 'sky', fins = 'teal', carries}) {
 
 export function whale(pen, {glass = 'blue', open, spout = true}) {
   if (spout)
-    ['90,-130 76,-204 26,-210', '90,-130 104,-204 154,-210', '90,-130 90,-190 90,-254'].forEach(line =>
-      pen.glass(petal(line, 28), 'sky', FINE),
+    ['90,-130 60,-216 0,-200', '90,-130 120,-216 180,-200', '90,-130 90,-210 90,-280'].forEach(line =>
+      pen.glass(petal(line, 38), 'sky', FINE),
     );
   const outline =
     '250,0 210,-104 90,-140 -50,-92 -150,-20 -200,-40 -208,-84! -160,-112 -146,-164! -200,-152 -228,-122! -262,-146 -316,-144! -294,-100 -250,-80! -230,30 -120,112 60,134 200,98';

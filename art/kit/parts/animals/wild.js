@@ -2,8 +2,8 @@
 import {join, rod, rods, scallop, soften} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {along, bothSides, oval, petal, range, ribbon, star, symmetric, taper} from '../../../engine/shapes.js';
-import {eyes, fourLegged, ringedEyes} from '../../shared/creatures.js';
-import {BRIGHT, DEEP, FINE, paned, points} from '../../shared/ornaments.js';
+import {eyes, fourLegged, raisedWing, ringedEyes} from '../../shared/creatures.js';
+import {BRIGHT, DEEP, FINE, hoop, paned, points} from '../../shared/ornaments.js';
 
 export function giraffe(pen, {glass = 'gold'}) {
   pen.glass(taper('-34,0 -22,-130 -8,-236', 22, 16), 'brown', {lead: 4});
@@ -69,7 +69,8 @@ function lionTail(pen, glass) {
   pen.glass(petal('-44,-66 -42,-92 -26,-118', 30), glass, DEEP);
 }
 
-export function standingLion(pen, {glass = 'orange'}) {
+/** `winged` names the glass of an evangelist's wing. */
+export function standingLion(pen, {glass = 'orange', winged}) {
   lionTail(pen.at(-114, -140), glass);
   fourLegged(pen, '-126,-126 -92,-170 0,-166 80,-180 114,-130 80,-72 0,-74 -80,-84', 'gold', {
     hind: -88,
@@ -77,6 +78,7 @@ export function standingLion(pen, {glass = 'orange'}) {
     height: 106,
     width: 52,
   });
+  if (winged) raisedWing(pen.at(10, -140), winged);
   lionHead(pen.at(96, -178, {scale: 1.1}), glass);
 }
 
@@ -90,6 +92,30 @@ export function lyingLion(pen, {glass = 'orange'}) {
     pen.at(x, 0).glass(rod('40,-18 112,-17', 34), 'gold', BRIGHT).lines(['114,-18 116,0', '102,-18 104,0']),
   );
   lionHead(pen.at(80, -118, {scale: 1.05, turn: 5}), glass);
+}
+
+export function jaguar(pen, {glass = 'gold'}) {
+  const tail = '-104,-124 -150,-110 -176,-134 -170,-170';
+  pen.glass(rod(tail, 18), glass, FINE).dots(along(tail, 22), 5);
+  const coat = fourLegged(pen, '-116,-108 -84,-146 0,-140 76,-152 106,-112 76,-62 0,-64 -76,-72', glass, {
+    hind: -82,
+    fore: 72,
+    height: 92,
+    width: 46,
+  });
+  [...along('-100,-124 70,-124', 32), ...along('-108,-92 96,-88', 34), ...points('-88,-48 74,-46')].forEach(([x, y]) =>
+    coat.wash(hoop(x, y, 10, 5)),
+  );
+  const head = pen.at(104, -146);
+  [-36, 36].forEach(x => head.glass(oval(x, -36, 16), glass, FINE).dots([[x, -36]], 7));
+  eyes(
+    head.glass(oval(0, 0, 50, 45), glass, BRIGHT).wash(oval(0, 24, 26, 20), shade('cream')),
+    points('-19,-8 19,-8'),
+    6.5,
+  )
+    .wash(points('-10,9 10,9 0,21'))
+    .lines(bothSides(['0,20 7,30 18,26']))
+    .dots(points('-12,-30 12,-30 0,-22 -38,6 38,6'), 4);
 }
 
 export function serpent(pen, {glass = 'green'}) {

@@ -2,7 +2,7 @@
 import {join, rod, rods, scallop, soften} from '../../../engine/cut.js';
 import {LEAD, shade} from '../../../engine/palette.js';
 import {bothSides, oval, petal, symmetric, taper} from '../../../engine/shapes.js';
-import {ears, eyes, fourLegged, ringedEyes} from '../../shared/creatures.js';
+import {ears, eyes, fourLegged} from '../../shared/creatures.js';
 import {BRIGHT, DEEP, FINE, beads, points} from '../../shared/ornaments.js';
 
 export function bear(pen, {glass = 'brown'}) {
@@ -15,7 +15,7 @@ export function bear(pen, {glass = 'brown'}) {
   });
   const head = pen.at(108, -168);
   [-42, 42].forEach(x => head.glass(oval(x, -46, 21), glass, BRIGHT).dots([[x, -46]], 10, shade('tan')));
-  ringedEyes(head.glass(symmetric('0,-54 46,-36 60,12 36,48 0,56'), glass, BRIGHT), points('-22,-10 24,-10'));
+  eyes(head.glass(symmetric('0,-54 46,-36 60,12 36,48 0,56'), glass, BRIGHT), points('-22,-10 24,-10'), 7.5);
   head
     .glass(oval(3, 25, 28, 24), 'tan', FINE)
     .feature(oval(3, 15, 12, 8), LEAD)
@@ -34,11 +34,12 @@ export function doe(pen, {glass = 'brown', dappled = true}) {
   if (dappled) coat.dots(points('-60,-156 -42,-142 -14,-158 0,-140 16,-156 -66,-134'), 5, shade('cream'));
   const head = pen.at(82, -250, {turn: -8});
   ears(head, bothSides(['18,-18 46,-32 70,-50']), 30, glass);
-  ringedEyes(
+  eyes(
     head
       .glass(symmetric('0,-36 30,-20 28,12 14,40 0,46'), glass, {lead: 5, tone: 0.9})
       .wash(oval(0, 38, 19), shade('cream')),
     points('-15,-2 15,-2'),
+    6.5,
   )
     .feature(oval(0, 28, 8, 6), LEAD)
     .lines(['-8,37 0,40 8,37']);

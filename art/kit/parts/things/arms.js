@@ -1,7 +1,7 @@
 // Arms and armour.
 import {grow, join, rod, rods, within} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {along, bothSides, oval, ribbon, spokes, symmetric} from '../../../engine/shapes.js';
+import {along, bothSides, oval, petal, ribbon, spokes, symmetric} from '../../../engine/shapes.js';
 import {BRIGHT, DEEP, FINE, beads, paned, points} from '../../shared/ornaments.js';
 
 export function sword(pen) {
@@ -50,9 +50,11 @@ export function longbow(pen) {
 }
 
 export function sling(pen) {
-  pen.glass(rods(['0,0 20,-90 56,-166', '0,0 64,-60 116,-126'], 9), 'tan', FINE);
-  pen.glass('50,-166! 102,-176 122,-122! 78,-130', 'brown', BRIGHT);
-  beads(pen, [[84, -144]], 21, 'grey');
+  pen.glass(rods(['-14,44 0,0 4,-90 56,-160', '6,40 0,0 40,-84 104,-116'], 7), 'brown', {lead: 3});
+  pen.glass(petal('48,-164 102,-164 112,-110', 36), 'tan', FINE);
+  pen
+    .glass('60,-140 72,-162 98,-156 102,-130 78,-120', 'grey', FINE)
+    .lines(['68,-140 76,-152 90,-151'], 5, shade('white'));
 }
 
 export function heldHelmet(pen, {glass = 'steel', plume = 'ruby'}) {

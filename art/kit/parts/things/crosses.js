@@ -1,7 +1,7 @@
 // Crosses of every shape.
-import {join, rod, rods} from '../../../engine/cut.js';
+import {join, rods, soften} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {along, box, oval, symmetric} from '../../../engine/shapes.js';
+import {along, bothSides, box, oval, symmetric, taper} from '../../../engine/shapes.js';
 import {BRIGHT, DEEP, beads, hoop, paned, points} from '../../shared/ornaments.js';
 
 export function cross(pen, {glass = 'brown'}) {
@@ -10,23 +10,32 @@ export function cross(pen, {glass = 'brown'}) {
     .lines(['0,-100 0,100', '-50,-54 50,-54'], 6, shade('light'));
 }
 
-export function crucifix(pen, {glass = 'brown'}) {
-  pen.glass(join(box(-17, -200, 34, 260), box(-84, -156, 168, 32)), glass, {lead: 5.5});
-  pen.glass(box(-17, -190, 34, 14), 'cream', {lead: 3});
-  beads(pen, [[-2, -142]], 20, 'gold');
+export function crucifix(pen, {glass = 'brown', corpus = 'cream'}) {
+  const carved = {lead: 2.6};
+  pen.glass(join(box(-19, -206, 38, 270), box(-86, -160, 172, 34)), glass, {lead: 5.5});
+  pen.glass(box(-15, -194, 30, 14), 'cream', carved).dots(along('-12,-187 12,-187', 6), 1.6);
+  beads(pen, [[-3, -137]], 22, 'gold');
+  const arms = bothSides(['10,-117 40,-128 66,-143']).map(line => taper(line, 13, 8));
+  const legs = ['-6,-74 -12,-44 -3,-16 -5,-2', '6,-74 1,-44 4,-16 5,-2'].map(line => taper(line, 16, 7));
+  legs.forEach(leg => pen.glass(leg, corpus, carved));
   pen.glass(
-    join(
-      rod('-68,-144 -14,-120! 14,-120! 68,-144', 11),
-      rod('0,-116 0,-78', 27),
-      rods(['-6,-70 -9,-42 -2,-10', '6,-70 4,-42 2,-10'], 12),
+    soften(
+      join(...arms, oval(-70, -145, 7, 6), oval(70, -145, 7, 6), symmetric('0,-126 16,-118 11,-92 13,-76! 0,-76')),
+      3,
     ),
-    'cream',
-    {lead: 3},
+    corpus,
+    carved,
   );
-  pen.glass(points('-16,-84 16,-84 18,-56 -16,-62'), 'white', {lead: 3});
-  pen.glass(oval(-3, -138, 11, 13), 'cream', {lead: 3}).lines(['-13,-128 -10,-147 4,-148 8,-128'], 6);
+  pen.glass('-15,-84! 0,-81 15,-86! 21,-58! 11,-64! -16,-60!', 'white', carved).lines(['-13,-70 2,-72 13,-81'], 1.8);
+  const head = pen.at(-4, -135, {turn: -16});
+  head.glass('-15,15! -13,-8 0,-16 13,-8 15,15! 0,18', 'chestnut', {lead: 2.4, tone: 0.8});
+  head
+    .glass(oval(0, 0, 9, 11), corpus, {lead: 1})
+    .lines(bothSides(['2,-1 4,0.5 7,-1']), 1.6)
+    .lines(['-8,6 0,11 8,6'], 5);
 }
 
+/** `pennant` names the glass of a flag. */
 export function crossStaff(pen, {glass = 'gold', pennant}) {
   if (pennant)
     pen

@@ -1,7 +1,7 @@
 // Things that help people pray.
-import {join, minus, rod} from '../../../engine/cut.js';
+import {join, rod} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {along, box, oval, range, ribbon, star, symmetric} from '../../../engine/shapes.js';
+import {along, bothSides, box, oval, petal, polar, range, ribbon, star, symmetric} from '../../../engine/shapes.js';
 import {BRIGHT, DEEP, FINE, beads, crosslet, hoop, paned, points, slab} from '../../shared/ornaments.js';
 
 /** Hangs from the grip. */
@@ -31,6 +31,15 @@ export function medal(pen, {glass = 'gold', field = 'blue'}) {
   beads(pen, [[0, -35]], 10, 'cream');
 }
 
+function iconFace(pen, skin) {
+  pen
+    .glass(symmetric('0,-31 24,-16 22,14 0,31'), skin, {lead: 3, tone: 0.4})
+    .wash(symmetric('0,-23 16,-16 26,0! 30,-36! 0,-36'), shade('chestnut'))
+    .features(bothSides(['5,-1 11,2 17,-1', '4,-8 11,-10 18,-7']), 2.4)
+    .lines(['1,-2 3,9 -2,11'], 1.8)
+    .features(['-6,17 0,20 6,17'], 3.5, shade('ruby'));
+}
+
 export function marianIcon(pen, {glass = 'blue', skin = 'skinOlive'}) {
   pen
     .glass(slab(-92, -116, 184, 232), 'ruby', BRIGHT)
@@ -38,15 +47,14 @@ export function marianIcon(pen, {glass = 'blue', skin = 'skinOlive'}) {
   pen.glass(box(-74, -98, 148, 196), 'gold', DEEP);
   beads(pen, [[-10, -36]], 56, 'light');
   pen
-    .glass('-70,98! -60,24 -48,-44 -10,-76 28,-44 40,20 66,98!', glass, FINE)
-    .wash(star(-38, 50, 14, 5, 4), shade('light'));
-  beads(pen, [[34, 24]], 32, 'light');
-  pen.glass('2,98! 10,54 36,42 60,58 66,98!', 'white', FINE);
-  for (const face of [pen.at(-10, -28, {turn: 10}), pen.at(34, 24, {scale: 0.74, turn: -10})])
-    face
-      .glass(oval(0, 0, 25, 29), skin, FINE)
-      .dots(points('-9,-3 9,-3'), 3.2)
-      .lines(['-8,13 0,17 8,13']);
+    .glass('-72,98! -64,32 -44,6! -46,-44 -10,-74 26,-44 28,4! 54,30 66,98!', glass, paned('-36,-10 -24,30 6,60'))
+    .wash(star(-46, 44, 12, 4, 4), shade('light'))
+    .wash(oval(-10, -28, 31, 38), shade('gold'));
+  iconFace(pen.at(-10, -28, {turn: 14}), skin);
+  beads(pen, [[32, 16]], 30, 'light');
+  pen.glass('-12,90! 10,50 34,34 58,52 58,92!', 'white', FINE).lines(['16,48 34,66 56,72'], 8, shade('gold'));
+  iconFace(pen.at(32, 16, {scale: 0.72, turn: -14}), skin);
+  pen.glass(petal('-16,82 10,82 38,78', 18), skin, {lead: 3});
 }
 
 export function stole(pen, {glass = 'violet'}) {
@@ -71,18 +79,20 @@ export function handbell(pen, {glass = 'gold'}) {
     .lines(['-18,60 -28,84 -32,116'], 9, shade('white'));
 }
 
+/** `cushion` names the glass of a cushion beneath. */
 export function crownOfThorns(pen, {cushion}) {
   if (cushion)
     pen
       .glass(symmetric('0,10 128,0! 120,40 132,80! 0,80'), cushion, BRIGHT)
       .dots(along('-116,68 116,68', 16), 4, shade('gold'));
-  pen.glass(
-    minus(
-      star(0, 0, 122, 78, 16).map(([x, y]) => [x, y * 0.6]),
-      oval(0, 0, 76, 42),
-    ),
-    'tan',
-    FINE,
-  );
-  [-9, 9].forEach(turn => pen.at(0, 0, {turn}).glass(rod(oval(0, 0, 84, 42), 14), 'brown', FINE));
+  for (const twist of [-11, 11]) {
+    const stem = range(73)
+      .map(i => polar(0, 0, 88 + twist * Math.sin((i * Math.PI) / 7.2), i * 5))
+      .map(([x, y]) => [x, y * 0.66]);
+    pen.glass(
+      join(rod(stem, 11), ...along(stem, 58).map(([x, y]) => star(x, y, 22, 5, 3))),
+      twist > 0 ? 'tan' : 'brown',
+      {lead: 3.5},
+    );
+  }
 }

@@ -1,8 +1,8 @@
 // Bread, fruit and the baskets that carry them.
-import {rod} from '../../../engine/cut.js';
+import {join, rod, scallop} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {along, oval, petal, range, symmetric} from '../../../engine/shapes.js';
-import {BRIGHT, FINE, beads, points} from '../../shared/ornaments.js';
+import {BRIGHT, FINE, beads, paned, points} from '../../shared/ornaments.js';
 import {fish} from '../animals/water.js';
 
 export function bread(pen) {
@@ -34,14 +34,32 @@ export function egg(pen, {glass = 'ruby'}) {
     .lines(['-8,-44 -22,-28 -26,-8'], 8, shade('white'));
 }
 
+export function pomegranate(pen) {
+  pen.glass(join(oval(0, 0, 60, 56), points('-14,-48 -24,-80 -8,-68 0,-84 8,-68 24,-80 14,-48')), 'ruby', BRIGHT);
+  pen
+    .glass(petal('4,-42 12,0 4,46', 50), 'cream', FINE)
+    .dots(points('7,-24 2,-10 19,-10 0,6 16,6 10,22'), 6.5, shade('ruby'));
+}
+
+export function carrot(pen) {
+  [-28, 28, 0].forEach(x => pen.glass(petal(`0,-30 ${x / 2},-66 ${x},-100`, 22), 'green', FINE));
+  pen
+    .glass(symmetric('0,-44 24,-30 18,30 0,96'), 'orange', BRIGHT)
+    .lines(['-22,-14 0,-12', '2,12 20,10', '-14,38 2,40']);
+}
+
 const FILLINGS = {
+  vegetables: (pen, i) =>
+    i < 4
+      ? carrot(pen.at(0, 0, {scale: 0.7, turn: i % 2 ? 24 : -24}))
+      : pen.glass(scallop(oval(0, -4, 24), 12), 'lime', paned('0,40 -14,-4 0,-44', '0,40 18,0 14,-44')),
   bread: (pen, i) => loaf(pen.at(0, 0, {scale: 0.52, turn: i % 2 ? 24 : -24}), {}),
   fruit: (pen, i) => apple(pen.at(0, 0, {scale: 0.74}), {glass: ['ruby', 'lime', 'orange'][i % 3]}),
   fish: (pen, i) => fish(pen.at(0, 0, {scale: 0.5, turn: -50, flip: i % 2 === 0}), {}),
   manna: pen => beads(pen, points('0,-14 -22,0 22,0 -14,20 14,20 0,4'), 16, 'white', 'cream'),
 };
 
-/** `holds` is bread, fruit, fish, manna or "nothing". The origin is the middle of the rim. */
+/** `holds` is bread, fruit, vegetables, fish, manna or "nothing". The origin is the middle of the rim. */
 export function basket(pen, {glass = 'brown', holds = 'bread', handle}) {
   if (handle) pen.glass(rod('-96,0 -72,-104 0,-140 72,-104 96,0', 16), glass, BRIGHT);
   if (holds !== 'nothing')

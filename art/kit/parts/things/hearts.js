@@ -2,18 +2,17 @@
 import {join, rod, scallop} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {along, bothSides, oval, star} from '../../../engine/shapes.js';
-import {BRIGHT, HEART, crosslet, flicker, paned} from '../../shared/ornaments.js';
+import {HEART, crosslet, flicker} from '../../shared/ornaments.js';
 import {glory} from './emblems.js';
 
+/** `marked` names the glass of a cross on it. */
 export function heart(pen, {glass = 'ruby', marked}) {
-  pen
-    .glass(HEART, glass, marked ? BRIGHT : paned('0,-50 0,96'))
-    .lines(['-34,-58 -62,-44 -62,-10'], 11, shade('white'), 0.7);
+  pen.glass(HEART, glass, {lead: 6, tone: 0.1}).lines(['-34,-58 -62,-44 -62,-10'], 11, shade('white'), 0.7);
   if (marked) crosslet(pen, 0, 8, 0.85, marked);
 }
 
 export function flamingHeart(pen, {glass = 'ruby'}) {
-  [-32, 32, 0].forEach(turn => flicker(pen.at(0, -44, {turn}), 0, -10, turn ? 1 : 1.25));
+  [-30, 30, 0].forEach(turn => flicker(pen.at(turn / 2, -48, {turn}), 0, -10, turn ? 1 : 1.25));
   heart(pen, {glass});
 }
 

@@ -1,7 +1,7 @@
 // Pots, jars and other things of the house.
-import {join, rod, rods, soften} from '../../../engine/cut.js';
+import {join, minus, rod, rods, soften} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {along, bothSides, box, oval, petal, symmetric, taper} from '../../../engine/shapes.js';
+import {along, bothSides, box, oval, petal, range, symmetric, taper} from '../../../engine/shapes.js';
 import {BRIGHT, DEEP, FINE, beads, hoop, paned, points, slab} from '../../shared/ornaments.js';
 
 export function waterJar(pen, {glass = 'orange', filled = 'sky'}) {
@@ -16,6 +16,7 @@ export function waterJar(pen, {glass = 'orange', filled = 'sky'}) {
   pen.glass(oval(0, -216, 44, 12), filled, FINE);
 }
 
+/** `pouring` names the glass of the stream. */
 export function jug(pen, {glass = 'teal', pouring}) {
   if (pouring) pen.glass(taper('92,-14 122,30 128,150', 12, 28), pouring, FINE);
   const vessel = pen.at(0, 0, {turn: pouring ? 48 : 0});
@@ -101,6 +102,24 @@ export function ropeCoil(pen, {glass = 'tan'}) {
   [oval(-12, 60, 50, 72), oval(12, 64, 50, 76), '0,-10 50,30 78,110 70,180', '-18,-8 18,-8'].forEach(line =>
     pen.glass(rod(line, 17), glass, FINE).lines(along(line, 15).map(([x, y]) => `${x - 6},${y - 5} ${x + 6},${y + 5}`)),
   );
+}
+
+export function gridiron(pen, {glass = 'steel'}) {
+  pen.glass(
+    join(
+      minus(slab(-76, -210, 152, 170), ...range(4).map(i => slab(i * 34 - 61, -194, 20, 138))),
+      rod('0,-44 0,44', 18),
+      hoop(0, 62, 22, 11),
+    ),
+    glass,
+    BRIGHT,
+  );
+}
+
+export function chain(pen, {glass = 'steel', links = 4}) {
+  const centres = range(links).map(i => (i - (links - 1) / 2) * 76);
+  centres.forEach(x => pen.glass(minus(oval(x, 0, 33, 24), oval(x, 0, 19, 10)), glass, FINE));
+  centres.slice(1).forEach(x => pen.glass(rod(`${x - 58},0 ${x - 18},0`, 14), glass, FINE));
 }
 
 export function padlock(pen, {glass = 'gold'}) {

@@ -1,8 +1,17 @@
 // The things of school, studio and sickroom.
-import {join, minus, rod, rods, within} from '../../../engine/cut.js';
+import {grow, join, minus, rod, rods, within} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {bothSides, box, oval, petal, range, spokes, symmetric, taper} from '../../../engine/shapes.js';
+import {along, bothSides, box, oval, petal, range, spokes, symmetric, taper} from '../../../engine/shapes.js';
 import {BRIGHT, DEEP, FINE, beads, hoop, paned, points, slab} from '../../shared/ornaments.js';
+
+export function laptop(pen) {
+  pen.glass(grow(box(-78, -52, 156, 100), 8), 'steel', {lead: 6});
+  pen.glass(box(-72, -46, 144, 88), 'sky', {lead: 4, tone: 0.6});
+  pen.glass(symmetric('0,-14 16,-28 32,-12 22,12 0,30'), 'ruby', {lead: 4, tone: 0.5});
+  pen
+    .glass('-86,56! 86,56! 104,86! -104,86!', 'steel', {lead: 6, tone: 0.6})
+    .dots([...along('-78,66 78,66', 13), ...along('-84,76 84,76', 13)], 3, shade('black'));
+}
 
 export function globe(pen) {
   pen.glass(oval(0, 0, 92), 'sky', paned('-100,0 0,12 100,0', '0,-100 -14,0 0,100'));

@@ -1,7 +1,7 @@
 // Musical instruments.
 import {join, rod, rods} from '../../../engine/cut.js';
 import {LEAD, shade} from '../../../engine/palette.js';
-import {bothSides, box, oval, range, symmetric, taper} from '../../../engine/shapes.js';
+import {along, bothSides, box, oval, range, symmetric, taper} from '../../../engine/shapes.js';
 import {BRIGHT, DEEP, FINE, beads, crosslet, paned, points, slab} from '../../shared/ornaments.js';
 import {openBook} from './writing.js';
 
@@ -61,6 +61,15 @@ export function piano(pen, {glass = 'brown'}) {
   pen.glass(slab(-118, -210, 236, 146), glass, paned('-120,-190 120,-190'));
   openBook(pen.at(0, -160, {scale: 0.4}), {});
   keyboard(pen.at(0, -120));
+}
+
+export function accordion(pen, {glass = 'ruby'}) {
+  range(6).forEach(i =>
+    pen.at(i * 22 - 55, 0).glass(points('-11,-64 0,-78 11,-64 11,64 0,78 -11,64'), i % 2 ? 'cream' : 'tan', FINE),
+  );
+  pen.glass(slab(-124, -86, 60, 172), glass, BRIGHT);
+  pen.glass(slab(64, -86, 46, 172), glass, BRIGHT).dots(along('87,-66 87,66', 22), 6, shade('white'));
+  keyboard(pen.at(-86, 0, {turn: 90, scale: 0.76}));
 }
 
 export function musicNotes(pen, {glass = 'gold'}) {

@@ -109,8 +109,14 @@ export function woodenLadder(pen, {glass = 'tan', rungs = 5}) {
 export function needleAndThread(pen, {glass = 'ruby'}) {
   pen.glass(box(-74, -46, 84, 104), glass, BRIGHT).lines(range(7).map(i => `-74,${i * 14 - 32} 10,${i * 14 - 40}`));
   [-54, 62].forEach(y => pen.glass(rod(`-80,${y} 16,${y}`, 20), 'tan', BRIGHT));
-  pen.glass(minus('62,96! 70,-80 86,-116 98,-78', oval(84, -84, 4, 14)), 'steel', FINE);
+  pen.glass(minus('62,96! 75,-80 86,-110 94,-78', oval(84, -84, 4, 14)), 'steel', FINE);
   pen.glass(rod('10,10 40,-6 46,-66 84,-84 118,-56 114,-10', 8), glass, {lead: 3});
+}
+
+export function shuttle(pen, {glass = 'blue'}) {
+  pen.glass(rod('0,0 24,50 70,56 100,84', 8), glass, {lead: 3});
+  pen.glass('-136,0! -60,-30 60,-30 136,0! 60,30 -60,30', 'tan', paned('-96,-30 -96,30', '96,-30 96,30'));
+  pen.glass(rod('-48,0 48,0', 36), glass, FINE).lines(range(8).map(i => `${i * 14 - 52},-18 ${i * 14 - 46},18`));
 }
 
 export function scissors(pen) {

@@ -1,7 +1,7 @@
 // What pilgrims, shepherds and sailors take on the way.
-import {join, rod, rods, soften} from '../../../engine/cut.js';
+import {grow, join, rod, rods, soften} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {along, bothSides, box, oval, polar, range, spokes} from '../../../engine/shapes.js';
+import {along, bothSides, box, oval, polar, range, spokes, symmetric} from '../../../engine/shapes.js';
 import {BRIGHT, DEEP, FINE, hoop, paned, points, slab} from '../../shared/ornaments.js';
 
 export function crook(pen, {glass = 'tan'}) {
@@ -65,6 +65,18 @@ export function suitcase(pen, {glass = 'brown'}) {
   pen.glass(hoop(0, -66, 34, 13), 'tan', FINE);
   pen.glass(slab(-108, -66, 216, 140, 16), glass, BRIGHT).dots([[-8, 0]], 22, shade('sky'));
   [-64, 64].forEach(x => pen.glass(box(x - 10, -68, 20, 144), 'tan', FINE).dots(along(`${x},-40 ${x},30`, 16), 3));
+}
+
+export function snowshoes(pen, {glass = 'brown'}) {
+  const outline = symmetric('0,-120 44,-80 40,10 8,90 0,130');
+  for (const flip of [false, true]) {
+    const side = pen.at(0, 0, {flip}).at(50, 0, {turn: 10});
+    side.glass(grow(outline, 8), glass, BRIGHT);
+    side
+      .glass(grow(outline, -6), 'cream', FINE)
+      .lines(bothSides(range(10).map(i => `-50,${i * 24 - 170} 50,${i * 24 - 90}`)));
+    side.glass(rod('-40,-24 40,-24', 16), 'ruby', FINE);
+  }
 }
 
 export function shoe(pen, {glass = 'brown'}) {

@@ -1,9 +1,10 @@
 // Money, gifts and precious things.
 import {join, rod, rods, within} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {along, box, oval, spokes, star, symmetric} from '../../../engine/shapes.js';
+import {along, bothSides, box, oval, star, symmetric} from '../../../engine/shapes.js';
 import {BRIGHT, DEEP, FINE, hoop, paned, points, slab} from '../../shared/ornaments.js';
 import {sack} from './household.js';
+import {scallopShell} from './travel.js';
 
 export function coin(pen, {glass = 'gold'}) {
   pen
@@ -30,9 +31,10 @@ export function casket(pen, {glass = 'ruby'}) {
   pen.glass(slab(-18, -92, 36, 48), 'gold', FINE).wash(join(oval(0, -72, 7), box(-3, -72, 6, 18)));
 }
 
-export function pearl(pen) {
-  pen.glass(star(0, 0, 96, 50, 8), 'light', paned(...spokes(0, 0, 0, 70, 8, 0.5)));
-  pen.glass(oval(0, 0, 48), 'white', BRIGHT).lines(['34,-10 22,24 -12,36'], 10, shade('sky', 0.7));
+export function pearl(pen, {glass = 'rose'}) {
+  scallopShell(pen.at(0, -26, {scale: 0.9}), {glass});
+  pen.glass(symmetric('0,20 108,16! 70,62 0,76'), glass, paned(...bothSides(['20,16 16,80', '64,16 46,76'])));
+  pen.glass(oval(0, 0, 44), 'white', BRIGHT).lines(['32,-10 20,22 -12,32'], 10, shade('sky', 0.7));
 }
 
 export function clothBolt(pen, {glass = 'violet'}) {

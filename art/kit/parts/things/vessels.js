@@ -1,7 +1,7 @@
 // Sacred vessels and the things of the altar.
-import {rod} from '../../../engine/cut.js';
+import {rod, scallop} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {along, bothSides, box, oval, petal, polar, range, symmetric} from '../../../engine/shapes.js';
+import {along, bothSides, box, oval, polar, range, symmetric} from '../../../engine/shapes.js';
 import {BRIGHT, DEEP, FINE, FLARED_CROSS, beads, crosslet, hoop, paned, points, slab} from '../../shared/ornaments.js';
 import {glory} from './emblems.js';
 
@@ -69,7 +69,9 @@ export function pyx(pen, {glass = 'gold'}) {
 }
 
 export function censer(pen, {glass = 'gold'}) {
-  bothSides(['40,110 84,70 72,26 100,-20']).forEach(line => pen.glass(petal(line, 28), 'white', FINE));
+  points('70,100 88,58 104,2').forEach(([x, y], i) =>
+    pen.glass(scallop(oval(x, y, 8 + i * 8, 5 + i * 5), 7 + i * 3), 'white', FINE),
+  );
   [-52, 0, 52].forEach(x => beads(pen, along(`0,10 ${x},146`, 13), 6, glass));
   pen.glass(hoop(0, 0, 20, 10), glass, FINE);
   pen
