@@ -24,7 +24,14 @@ function stoneTone(colour, use) {
   return colour === LEAD || use === 'stroke' ? STONE.line : STONE.dark;
 }
 
-const carved = markup => recoloured(markup, stoneTone).replace('stroke-width="3.2"', 'stroke-width="4.2"');
+/** A handle or staff is a coloured stroke laid over a wider lead one, and stays pale when carved. */
+const CORE_OF_A_ROD = /( d="([^"]+)"[^>]*>\s*<path d="\2"[^>]* stroke=")#\w+/g;
+
+const carved = markup =>
+  recoloured(markup.replace(CORE_OF_A_ROD, `$1${STONE.mid}`), stoneTone).replace(
+    'stroke-width="3.2"',
+    'stroke-width="4.2"',
+  );
 
 export const emblems = Object.fromEntries(
   listSvgs('emblems').flatMap(name => [
