@@ -1,0 +1,44 @@
+// The browser preview. Phones are bundled by Metro.
+const path = require('path');
+const HtmlWebpackPlugin = require('html-webpack-plugin');
+const {DefinePlugin} = require('webpack');
+
+module.exports = (env, {mode}) => ({
+  entry: env.entry ?? './dev/index.js',
+  output: {path: path.resolve(env.output ?? 'build/web'), clean: true},
+  devtool: mode === 'development' && 'eval-cheap-module-source-map',
+  resolve: {
+    alias: {'react-native$': 'react-native-web'},
+    extensions: ['.web.js', '.js', '.json'],
+  },
+  module: {
+    rules: [
+      {
+        test: /\.js$/,
+        exclude: /node_modules[\\/](?!react-native-(reanimated|toast-message))/,
+        loader: 'babel-loader',
+        options: {
+          configFile: false,
+          cacheDirectory: true,
+          presets: [
+            [
+              'module:@react-native/babel-preset',
+              {disableImportExportTransform: true},
+            ],
+          ],
+          plugins: ['react-native-worklets/plugin'],
+        },
+      },
+      {test: /\.js$/, resolve: {fullySpecified: false}},
+      {test: /\.(png|webp|ttf)$/, type: 'asset/resource'},
+    ],
+  },
+  plugins: [
+    new HtmlWebpackPlugin({template: 'dev/index.html'}),
+    new DefinePlugin({__DEV__: mode === 'development'}),
+  ],
+  ignoreWarnings: [/expo-font|vector-icons\/get-image/],
+  performance: false,
+  stats: 'errors-warnings',
+  devServer: {host: '127.0.0.1', port: process.env.PORT ?? 5200},
+});
