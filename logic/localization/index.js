@@ -1,0 +1,40 @@
+import {I18n} from 'i18n-js';
+import moment from 'moment';
+import 'moment/locale/es';
+import 'moment/locale/fr';
+
+const TRANSLATIONS = {
+  en: () => require('./translations/en.json'),
+  fr: () => require('./translations/fr.json'),
+  es: () => require('./translations/es.json'),
+};
+
+export const LOCALES = Object.keys(TRANSLATIONS);
+export const LANGUAGE_NAMES = {en: 'English', fr: 'Français', es: 'Español'};
+
+/** Any leap year, so that 29 February has a name. */
+const LEAP_YEAR = 2028;
+
+export const capitalise = text => text.charAt(0).toUpperCase() + text.slice(1);
+
+export function languageFor(locale) {
+  const i18n = new I18n(
+    {[locale]: TRANSLATIONS[locale]()},
+    {locale, missingBehavior: 'error'},
+  );
+  // French counts zero as singular.
+  i18n.pluralization.register('fr', (_, count) => [
+    count < 2 ? 'one' : 'other',
+  ]);
+
+  const t = (key, values) => i18n.t(key, values);
+  /** `style` names a pattern under `dates` in the translations. */
+  const formatDate = (day, style) =>
+    moment
+      .utc(day)
+      .locale(locale)
+      .format(t(`dates.${style}`));
+  const formatFeast = (feast, style = 'feast') =>
+    formatDate(`${LEAP_YEAR}-${feast}`, style);
+  return {locale, t, formatDate, formatFeast};
+}

@@ -1,0 +1,13 @@
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// The app's own time comes from the clock service; this holds the libraries' animations still.
+jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
+
+// The preset reports version 1000.0.0, which sends the stack to the deprecated InteractionManager.
+const {PlatformConstants} = require('react-native').NativeModules;
+const constants = PlatformConstants.getConstants();
+constants.reactNativeVersion = {major: 0, minor: 86, patch: 3};
+PlatformConstants.getConstants = () => constants;
