@@ -1,6 +1,7 @@
 // One record's shape, for each collection.
 import {z} from 'zod';
 import {count, passage, reference, slug, text} from './fields.js';
+import {walkStep} from './walkStep.js';
 
 const record = fields => z.strictObject({id: slug, ...fields});
 
@@ -9,6 +10,7 @@ export const SCHEMAS = {
     month: count.max(12),
     day: count.max(31),
     who: z.enum(['m', 'f', 'group']),
+    wellKnown: z.literal(true).optional(),
     imageKey: slug,
     name: text,
     epithet: text,
@@ -55,11 +57,13 @@ export const SCHEMAS = {
     sourceId: slug,
     prompt: text,
     choices: z.array(text).length(4),
+    explanation: text,
     correctIndex: z.number().int().min(0).max(3),
   }),
   prayers: record({
     category: z.enum(['classic', 'marian', 'moment']),
     emblem: slug,
+    window: slug,
     title: text,
     text,
     note: text,
@@ -77,12 +81,12 @@ export const SCHEMAS = {
           heading: text,
           text: passage(35, 80),
           emblem: slug.optional(),
-          imageKey: slug.optional(),
+          window: slug.optional(),
           responseIds: z.array(slug).optional(),
         })
         .refine(
-          page => !page.emblem !== !page.imageKey,
-          'needs an emblem or an imageKey',
+          page => !page.emblem !== !page.window,
+          'needs an emblem or a window',
         ),
     ),
   }),
@@ -92,5 +96,35 @@ export const SCHEMAS = {
     caption: text,
     story: passage(150, 260),
   }),
-  responses: record({moment: text, cue: text.optional(), answer: text}),
+  eucharist: walkStep,
+  responses: record({
+    moment: text,
+    speaker: z
+      .enum(['priest', 'reader', 'priestOrDeacon', 'minister'])
+      .optional(),
+    cue: text.optional(),
+    answer: text,
+    note: text.optional(),
+  }),
+  things: record({picture: slug, name: text, text: passage(6, 28)}),
+  colouring: record({
+    saintId: slug,
+    svgKey: slug,
+    regionIds: z.array(z.string()).min(20),
+  }),
+  medals: record({
+    name: text,
+    emblem: slug,
+    criterionType: z.enum([
+      'stars',
+      'streak',
+      'stories',
+      'games',
+      'lessons',
+      'prayers',
+    ]),
+    threshold: count,
+    gameId: slug.optional(),
+    variant: slug.optional(),
+  }),
 };

@@ -1,0 +1,10 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+
+export function openStorage(name) {
+  const database = createAsyncStorage(name);
+  return {
+    get: key => database.getItem(key),
+    set: (key, text) => database.setItem(key, text),
+    remove: key => database.removeItem(key),
+  };
+}
