@@ -1,0 +1,34 @@
+// Arrangements that most pages need.
+import {StyleSheet} from 'react-native';
+import {space, widths} from './measures';
+
+export const arrange = StyleSheet.create({
+  fill: {flex: 1},
+  shrink: {flexShrink: 1},
+  centre: {alignItems: 'center', justifyContent: 'center'},
+  row: {alignItems: 'center', flexDirection: 'row', gap: space.m},
+  tightRow: {alignItems: 'center', flexDirection: 'row', gap: space.s},
+  wrappingRow: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.s,
+    justifyContent: 'center',
+  },
+  stack: {gap: space.m},
+  centredStack: {alignItems: 'center', gap: space.m},
+  column: {
+    alignSelf: 'center',
+    maxWidth: widths.column + 2 * space.xxl,
+    width: '100%',
+  },
+  /** Covers its parent and takes no taps. Images need the explicit size. */
+  backdrop: {
+    height: '100%',
+    left: 0,
+    pointerEvents: 'none',
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+  },
+});
