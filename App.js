@@ -1,0 +1,24 @@
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import Notices from './components/notices/Notices';
+import {ServicesContext} from './data/services';
+import Store from './data/Store/Store';
+import PageStack from './pages/PageStack';
+import Pauses from './pages/Pauses/Pauses';
+
+export default function App({services}) {
+  return (
+    <ServicesContext value={services}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Store>
+          <Pauses>
+            <PageStack />
+          </Pauses>
+          <Notices />
+        </Store>
+      </SafeAreaProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,39 @@
+import RowCard from '../../components/buttons/RowCard';
+import Card from '../../components/layout/Card';
+import Column from '../../components/layout/Column';
+import Emblem from '../../components/pictures/Emblem';
+import Pane from '../../components/pictures/Pane';
+import Copy from '../../components/text/Copy';
+import {library} from '../../data/Library';
+import {useLanguage} from '../../data/Store/hooks';
+import {arrange} from '../../styles/arrange';
+import {GAMES} from './registry';
+
+export default function GameIntro({game, gameId, onChoose}) {
+  const {t, locale} = useLanguage();
+  const {emblem, hue} = GAMES[gameId];
+  return (
+    <Column>
+      <Card colour="nave" style={arrange.centredStack}>
+        <Pane emblem={emblem} hue={hue} size={120} />
+        <Copy centred colour="linen" testID="game.how">
+          {t(`games.${gameId}.how`)}
+        </Copy>
+      </Card>
+      {game.choices({t, locale, library}).map(choice => (
+        <RowCard
+          key={choice.id}
+          onPress={() => onChoose(choice.id)}
+          picture={<Emblem name={choice.emblem} size={48} />}
+          testID={`game.choice.${choice.id}`}>
+          <Copy variant="name">{choice.text}</Copy>
+          {choice.caption && (
+            <Copy colour="slate" variant="caption">
+              {choice.caption}
+            </Copy>
+          )}
+        </RowCard>
+      ))}
+    </Column>
+  );
+}

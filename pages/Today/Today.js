@@ -1,0 +1,81 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import QuietButton from '../../components/buttons/QuietButton';
+import Column from '../../components/layout/Column';
+import Page from '../../components/layout/Page';
+import {useScreen} from '../../components/layout/useScreen';
+import LanguagePopup from '../../components/popups/LanguagePopup';
+import VerseCard from '../../components/text/VerseCard';
+import {library} from '../../data/Library';
+import {useLanguage, useToday} from '../../data/Store/hooks';
+import {arrange} from '../../styles/arrange';
+import {space, widths} from '../../styles/measures';
+import WalkCard from '../Walk/WalkCard';
+import SaintOfTheDay from './SaintOfTheDay';
+import Tiles from './Tiles';
+import TodayHeader from './TodayHeader';
+import WordCard from './WordCard';
+
+/** The header, and a glimpse of the tiles to show that the page scrolls. */
+const OUTSIDE_FIRST_VIEW = 140;
+
+export default function Today({navigation}) {
+  const {t} = useLanguage();
+  const {height, isWide} = useScreen();
+  const verse = library.verseOn(useToday());
+  const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
+  const popup = isChoosingLanguage && (
+    <LanguagePopup
+      onClose={() => setIsChoosingLanguage(false)}
+      testID="today.language"
+    />
+  );
+  return (
+    <Page popup={popup} testID="today">
+      <TodayHeader onLanguage={() => setIsChoosingLanguage(true)} />
+      <Column style={isWide && styles.wide}>
+        <View
+          style={
+            isWide
+              ? styles.spread
+              : [
+                  arrange.stack,
+                  {minHeight: Math.min(height - OUTSIDE_FIRST_VIEW, 860)},
+                ]
+          }>
+          <View style={[arrange.stack, isWide ? arrange.fill : styles.grows]}>
+            <SaintOfTheDay />
+          </View>
+          <View style={[arrange.stack, isWide && styles.side]}>
+            <WordCard />
+            <VerseCard
+              heading={t('today.verse')}
+              reference={verse.ref}
+              testID="today.verse"
+              text={verse.text}
+            />
+            {isWide && <WalkCard testID="today.walk" />}
+          </View>
+        </View>
+        <Tiles />
+        <QuietButton
+          onPress={() => navigation.navigate('About')}
+          testID="today.about"
+          text={t('about.title')}
+        />
+      </Column>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  wide: {maxWidth: widths.most},
+  spread: {
+    flexDirection: 'row',
+    gap: space.xl,
+    marginBottom: space.m,
+    minHeight: 440,
+  },
+  side: {flex: 1, justifyContent: 'space-between'},
+  grows: {flexGrow: 1},
+});
