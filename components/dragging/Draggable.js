@@ -1,0 +1,73 @@
+import {useContext} from 'react';
+import {StyleSheet} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import {radius, shadow} from '../../styles/measures';
+import {palette} from '../../styles/palette';
+import Tappable from '../buttons/Tappable';
+import {DragContext} from './context';
+
+const HOME = {x: 0, y: 0};
+
+/**
+ * A card to drag or tap. `frameStyle` places it among its neighbours and
+ * `style` dresses it. Put it after its DropSpots, so that it travels over them.
+ */
+export default function Draggable({id, frameStyle, style, ...rest}) {
+  const {heldId, hold, release} = useContext(DragContext);
+  const offset = useSharedValue(HOME);
+  const pan = usePanGesture({
+    // Under a scroll view's own threshold, so that the drag wins.
+    minDistance: 4,
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(hold, id);
+    },
+    onUpdate: ({translationX, translationY}) => {
+      'worklet';
+      offset.set({x: translationX, y: translationY});
+    },
+    onDeactivate: ({absoluteX, absoluteY}) => {
+      'worklet';
+      offset.set(withTiming(HOME, {duration: 200}));
+      scheduleOnRN(release, id, {x: absoluteX, y: absoluteY});
+    },
+  });
+  const carried = useAnimatedStyle(() => {
+    const {x, y} = offset.get();
+    return {
+      transform: [{translateX: x}, {translateY: y}],
+      zIndex: x || y ? 2 : 0,
+    };
+  });
+  const isHeld = heldId === id;
+  return (
+    <GestureDetector gesture={pan}>
+      <Animated.View style={[frameStyle, carried]}>
+        <Tappable
+          aria-checked={isHeld}
+          onPress={() => hold(id)}
+          role="radio"
+          style={[styles.card, style, isHeld && styles.held]}
+          {...rest}
+        />
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...shadow.rest,
+    backgroundColor: palette.vellum,
+    borderColor: palette.vellum,
+    borderRadius: radius.inset,
+    borderWidth: 3,
+  },
+  held: {backgroundColor: palette.honey, borderColor: palette.bronze},
+});
