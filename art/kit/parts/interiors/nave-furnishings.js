@@ -1,7 +1,7 @@
 // What the people meet in the nave: holy water, the font and the pews.
 import {grow, join, rod} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {along, bothSides, box, oval, polar, range, spokes, symmetric} from '../../../engine/shapes.js';
+import {bothSides, box, oval, polar, range, spokes, symmetric} from '../../../engine/shapes.js';
 import {BRIGHT, DEEP, FINE, crosslet, paned, slab} from '../../shared/ornaments.js';
 import {archway, eachSide, levels, openings, shaft, spaced, twinCorners, uprights} from '../../shared/scenery.js';
 

@@ -14,7 +14,7 @@ import {
   points,
   slab,
 } from '../../shared/ornaments.js';
-import {levels, twinCorners, uprights} from '../../shared/scenery.js';
+import {levels, uprights} from '../../shared/scenery.js';
 
 /** Plain wheat, with only the baker's pressed cross. `broken` parts it in two. */
 export function plainHost(pen, {broken = false}) {
