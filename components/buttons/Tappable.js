@@ -6,7 +6,8 @@ let lastTap = {};
 
 /** The base of every button. A double tap acts once, unless it is `repeatable`, like a keypad's key. */
 export default function Tappable({onPress, label, repeatable, style, ...rest}) {
-  function press({nativeEvent, timeStamp}) {
+  // A press from the keyboard has no position.
+  function press({nativeEvent = {}, timeStamp}) {
     const tap = {x: nativeEvent.pageX, y: nativeEvent.pageY, at: timeStamp};
     if (repeatable || !isSecondTap(lastTap, tap)) {
       lastTap = tap;

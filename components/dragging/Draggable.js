@@ -19,23 +19,31 @@ const HOME = {x: 0, y: 0};
  * `style` dresses it. Put it after its DropSpots, so that it travels over them.
  */
 export default function Draggable({id, frameStyle, style, ...rest}) {
-  const {heldId, hold, release} = useContext(DragContext);
+  const {heldId, hold, lift, carry, release} = useContext(DragContext);
+  // A pan's own translation leaves out the first movement, so the card would trail the finger.
+  const grip = useSharedValue(HOME);
   const offset = useSharedValue(HOME);
   const pan = usePanGesture({
     // Under a scroll view's own threshold, so that the drag wins.
     minDistance: 4,
-    onActivate: () => {
+    onBegin: ({absoluteX: x, absoluteY: y}) => {
       'worklet';
-      scheduleOnRN(hold, id);
+      grip.set({x, y});
     },
-    onUpdate: ({translationX, translationY}) => {
+    onActivate: ({absoluteX: x, absoluteY: y}) => {
       'worklet';
-      offset.set({x: translationX, y: translationY});
+      scheduleOnRN(lift, id, {x, y});
     },
-    onDeactivate: ({absoluteX, absoluteY}) => {
+    onUpdate: ({absoluteX: x, absoluteY: y}) => {
+      'worklet';
+      offset.set({x: x - grip.get().x, y: y - grip.get().y});
+      scheduleOnRN(carry, {x, y});
+    },
+    onDeactivate: ({absoluteX: x, absoluteY: y, canceled}) => {
       'worklet';
       offset.set(withTiming(HOME, {duration: 200}));
-      scheduleOnRN(release, id, {x: absoluteX, y: absoluteY});
+      // A drag that the system cuts short ends where it began.
+      scheduleOnRN(release, id, grip.get(), canceled ? grip.get() : {x, y});
     },
   });
   const carried = useAnimatedStyle(() => {

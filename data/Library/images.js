@@ -4,4 +4,6 @@ import thumbnails from '../../assets/thumbnails';
 
 export const drawingSource = name => drawings[name]?.();
 export const pictureSource = imageKey => pictures[imageKey]?.();
-export const thumbnailSource = imageKey => thumbnails[imageKey]?.();
+/** Cards are small already, so they have no thumbnails. */
+export const thumbnailSource = imageKey =>
+  (thumbnails[imageKey] ?? pictures[imageKey])?.();
