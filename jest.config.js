@@ -6,5 +6,10 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation))',
   ],
+  // The app's own time comes from the clock service; this holds the libraries' animations still.
+  fakeTimers: {
+    enableGlobally: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  },
   testTimeout: 600000,
 };

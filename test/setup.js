@@ -3,9 +3,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// The app's own time comes from the clock service; this holds the libraries' animations still.
-jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
-
 // The preset reports version 1000.0.0, which sends the stack to the deprecated InteractionManager.
 const {PlatformConstants} = require('react-native').NativeModules;
 const constants = PlatformConstants.getConstants();

@@ -10,7 +10,7 @@ export default function Pane({hue, emblem, size}) {
       <Backdrop name={`pane-${hue}`} />
       <Emblem
         name={emblem}
-        size={size * 0.62}
+        size={size * 0.58}
         style={{marginTop: size * 0.075}}
       />
     </View>

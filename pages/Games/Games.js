@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     maxWidth: '100%',
     minHeight: 44,
-    paddingVertical: space.xs,
+    padding: space.xs,
   },
 });

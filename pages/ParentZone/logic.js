@@ -11,8 +11,11 @@ export function useParentZone(navigation) {
     [navigation],
   );
   // Unlocking time-up grants minutes only, so it must not uncover an open zone.
-  if (usePause() === 'timeUp' && popup !== 'pin') {
-    setPopup('pin');
-  }
+  const isTimeUp = usePause() === 'timeUp';
+  useEffect(() => {
+    if (isTimeUp && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }, [isTimeUp, navigation]);
   return {popup, open: setPopup, close: () => setPopup(null)};
 }

@@ -18,6 +18,9 @@ import {arrange} from '../../styles/arrange';
 import {radius, space, target} from '../../styles/measures';
 import {BADGE_WIDTH, StarsBadge, StreakBadge} from './badges';
 
+const CARDS_HEIGHT = 550;
+const COMPANION_HEIGHT = 100;
+
 function SaintCard({saint, onOpen}) {
   const {t, locale, formatFeast} = useLanguage();
   const isMet = saint.id in useSaved('stars');
@@ -50,22 +53,22 @@ function SaintCard({saint, onOpen}) {
   );
 }
 
-/** The window takes whatever height the cards leave. */
-function Sill({saint, onOpen}) {
-  const {columnWidth, hasLargeText, isWide} = useScreen();
-  const room = (isWide ? 430 : columnWidth) - 2 * BADGE_WIDTH + space.m;
+/** On a short phone the window shrinks first, so that saint, word and verse stay in view. */
+function Sill({saint, hasCompany, onOpen}) {
+  const {height, columnWidth, hasLargeText, isWide} = useScreen();
+  const betweenBadges = columnWidth - 2 * BADGE_WIDTH + space.l;
+  const aboveCards =
+    (height - CARDS_HEIGHT - (hasCompany ? COMPANION_HEIGHT : 0)) /
+    SURROUND_RATIO;
+  const width = isWide
+    ? 260
+    : Math.max(124, Math.min(betweenBadges, aboveCards, 360));
   return (
-    <View style={[styles.sill, hasLargeText && styles.tallSill]}>
+    <View style={styles.sill}>
       <Drawing name="sunburst" style={styles.sunburst} width={520} />
       {!hasLargeText && <StreakBadge />}
-      <Tappable
-        aria-hidden
-        onPress={onOpen}
-        style={styles.opening}
-        tabIndex={-1}>
-        <View style={[styles.limit, {maxHeight: room * SURROUND_RATIO}]}>
-          <StoneWindow imageKey={saint.imageKey} style={styles.window} />
-        </View>
+      <Tappable aria-hidden onPress={onOpen} tabIndex={-1}>
+        <StoneWindow imageKey={saint.imageKey} style={{width}} />
       </Tappable>
       {!hasLargeText && <StarsBadge />}
     </View>
@@ -90,8 +93,12 @@ export default function SaintOfTheDay() {
   );
   return (
     <>
-      <View style={styles.main}>
-        <Sill onOpen={open} saint={saint} />
+      <View>
+        <Sill
+          hasCompany={second || hasBonusSaint(today)}
+          onOpen={open}
+          saint={saint}
+        />
         <SaintCard onOpen={open} saint={saint} />
       </View>
       {second && companion(second, t('today.alsoToday'), 'today.secondSaint')}
@@ -112,26 +119,19 @@ export default function SaintOfTheDay() {
 }
 
 const styles = StyleSheet.create({
-  main: {flexGrow: 1},
   sill: {
     alignItems: 'flex-end',
     flexDirection: 'row',
-    flexGrow: 1,
-    justifyContent: 'center',
-    marginHorizontal: -space.s,
-    minHeight: 150,
+    justifyContent: 'space-evenly',
+    marginHorizontal: -space.m,
   },
-  tallSill: {minHeight: 190},
-  sunburst: {bottom: -130, pointerEvents: 'none', position: 'absolute'},
-  opening: {alignSelf: 'stretch', flex: 1, maxWidth: 400},
-  limit: {
-    alignItems: 'center',
-    bottom: 0,
-    height: '100%',
+  sunburst: {
+    bottom: -130,
+    left: '50%',
+    marginLeft: -260,
+    pointerEvents: 'none',
     position: 'absolute',
-    width: '100%',
   },
-  window: {height: '100%'},
   card: {gap: space.xs, paddingVertical: space.m},
   details: {
     alignItems: 'center',

@@ -16,12 +16,9 @@ import Tiles from './Tiles';
 import TodayHeader from './TodayHeader';
 import WordCard from './WordCard';
 
-/** The header, and a glimpse of the tiles to show that the page scrolls. */
-const OUTSIDE_FIRST_VIEW = 140;
-
 export default function Today({navigation}) {
   const {t} = useLanguage();
-  const {height, isWide} = useScreen();
+  const {isWide} = useScreen();
   const verse = library.verseOn(useToday());
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
   const popup = isChoosingLanguage && (
@@ -34,16 +31,8 @@ export default function Today({navigation}) {
     <Page popup={popup} testID="today">
       <TodayHeader onLanguage={() => setIsChoosingLanguage(true)} />
       <Column style={isWide && styles.wide}>
-        <View
-          style={
-            isWide
-              ? styles.spread
-              : [
-                  arrange.stack,
-                  {minHeight: Math.min(height - OUTSIDE_FIRST_VIEW, 860)},
-                ]
-          }>
-          <View style={[arrange.stack, isWide ? arrange.fill : styles.grows]}>
+        <View style={isWide ? styles.spread : arrange.stack}>
+          <View style={[arrange.stack, isWide && arrange.fill]}>
             <SaintOfTheDay />
           </View>
           <View style={[arrange.stack, isWide && styles.side]}>
@@ -74,8 +63,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: space.xl,
     marginBottom: space.m,
-    minHeight: 440,
   },
   side: {flex: 1, justifyContent: 'space-between'},
-  grows: {flexGrow: 1},
 });

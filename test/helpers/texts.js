@@ -12,10 +12,25 @@ const flatten = (tree, prefix = '') =>
 export const phrasesOf = locale =>
   flatten(require(`../../logic/localization/translations/${locale}.json`));
 
-/** Everything that a reader of this language can be shown. */
-export const everyText = locale => [
-  ...textsIn(Object.keys(library.ids).map(library.all)).map(
-    text => text[locale],
-  ),
-  ...phrasesOf(locale).map(([, text]) => text),
-];
+/** Everything that a reader of this language can be shown, but for the fields in `leftOut`. */
+export function everyText(locale, leftOut = []) {
+  const isKept = ([key]) => !leftOut.includes(key.split('.')[0]);
+  const fields = Object.keys(library.ids)
+    .flatMap(library.all)
+    .flatMap(Object.entries);
+  return [
+    ...textsIn(fields.filter(isKept)).map(text => text[locale]),
+    ...phrasesOf(locale)
+      .filter(isKept)
+      .map(([, text]) => text),
+  ];
+}
+
+/** The items that occur more than `allowed` times. */
+export function repeatsIn(items, allowed = 1) {
+  const counts = new Map();
+  items.forEach(item => counts.set(item, (counts.get(item) ?? 0) + 1));
+  return [...counts]
+    .filter(([, count]) => count > allowed)
+    .map(([item]) => item);
+}

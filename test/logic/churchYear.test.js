@@ -1,4 +1,4 @@
-import {Romcal} from 'romcal';
+import Romcal from 'romcal';
 import {churchDayOf} from '../../logic/churchYear';
 import {range} from '../../logic/lists';
 

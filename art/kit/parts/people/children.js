@@ -12,7 +12,7 @@ export function childJesus(pen, options, drawPart) {
   const look = {who: 'boyJesus', age: 'baby', outfit: 'robe white gold', feet: 'bare'};
   figure(
     pen.at(0, 0, {scale: 0.86}),
-    {...look, stance: 'sit', anchor: 'seat', arms: ['lap', 'bless'], ...options},
+    {...look, stance: 'sit', anchor: 'seat', arms: ['lap', 'wave'], ...options},
     drawPart,
   );
 }
