@@ -1,6 +1,7 @@
 // A step of the Eucharist walk.
 import {z} from 'zod';
 import {count, passage, reference, slug, text} from './fields.js';
+import {walkActivity} from './walkActivity.js';
 
 const CHAPTERS = [
   'promise',
@@ -38,7 +39,12 @@ export const walkStep = z.strictObject({
   text: passage(50, 90),
   posture: posture.optional(),
   responseIds: z.array(slug),
+  prayerId: slug.optional(),
+  /** An Amen with no fixed cue, said `after` so many of the step's responses. */
+  amen: z.strictObject({after: z.int().min(0), when: text}).optional(),
+  isSilent: z.literal(true).optional(),
   isQuiet: z.literal(true).optional(),
+  activity: walkActivity,
   deeper: passage(40, 80),
   talk: text,
   sources,
