@@ -5,10 +5,14 @@ import Drawing from '../pictures/Drawing';
 import StoneWindow, {SURROUND_RATIO} from '../pictures/StoneWindow';
 
 /** A Reader's picture between two lancets. `share` is how much of a phone's height it takes. */
-export default function NaveWindow({imageKey, share = 0.38}) {
+export default function NaveWindow({
+  imageKey,
+  share = 0.38,
+  widthShare = 0.64,
+}) {
   const {width, height, isWide} = useScreen();
   const size = Math.min(
-    width * 0.64,
+    width * widthShare,
     380,
     (height * (isWide ? 0.7 : share)) / SURROUND_RATIO,
   );

@@ -18,8 +18,34 @@ function Voice({icon, colour, text}) {
   );
 }
 
-/** The cue on vellum and our answer on sapphire. Where no cue is spoken, the moment is named. */
-export default function MassResponse({id}) {
+/** What we all say, on sapphire. */
+export function MassAnswer({text, testID, children}) {
+  const {t} = useLanguage();
+  return (
+    <Card
+      colour="sapphire"
+      style={[styles.bubble, styles.answer]}
+      testID={testID}>
+      <Voice colour="glow" icon="groups" text={t('mass.weSay')} />
+      <Copy colour="white" variant="name">
+        {text}
+      </Copy>
+      {children}
+    </Card>
+  );
+}
+
+/**
+ * The cue on vellum and our answer on sapphire. Where no cue is spoken, the
+ * moment is named; `when` names another. `alsoIn` adds a second language, and
+ * `wrapAnswer` may hide or move the answer.
+ */
+export default function MassResponse({
+  id,
+  when,
+  alsoIn,
+  wrapAnswer = card => card,
+}) {
   const {t, locale} = useLanguage();
   const {
     moment,
@@ -28,27 +54,39 @@ export default function MassResponse({id}) {
     answer,
     note,
   } = library.get('responses', id);
+  const opening = when ?? cue ?? moment;
+  const isSpoken = opening === cue;
+  const echo = (text, colour) =>
+    alsoIn && (
+      <Copy
+        accessibilityLanguage={alsoIn}
+        colour={colour}
+        lang={alsoIn}
+        variant="note">
+        {text[alsoIn]}
+      </Copy>
+    );
   return (
-    <View style={styles.exchange} testID={`response.${id}`}>
+    <View aria-live="polite" style={styles.exchange} testID={`response.${id}`}>
       <Card colour="vellum" style={[styles.bubble, styles.cue]}>
         <Voice
           colour="ruby"
-          icon={cue ? 'record-voice-over' : 'schedule'}
-          text={t(cue ? `mass.${speaker}` : 'mass.when')}
+          icon={isSpoken ? 'record-voice-over' : 'schedule'}
+          text={t(isSpoken ? `mass.${speaker}` : 'mass.when')}
         />
-        <Copy variant="note">{(cue ?? moment)[locale]}</Copy>
+        <Copy variant="note">{opening[locale]}</Copy>
+        {isSpoken && echo(cue, 'sapphire')}
       </Card>
-      <Card colour="sapphire" style={[styles.bubble, styles.answer]}>
-        <Voice colour="glow" icon="groups" text={t('mass.weSay')} />
-        <Copy colour="white" variant="name">
-          {answer[locale]}
-        </Copy>
-        {note && (
-          <Copy colour="haze" variant="caption">
-            {note[locale]}
-          </Copy>
-        )}
-      </Card>
+      {wrapAnswer(
+        <MassAnswer text={answer[locale]}>
+          {echo(answer, 'glow')}
+          {note && (
+            <Copy colour="haze" variant="caption">
+              {note[locale]}
+            </Copy>
+          )}
+        </MassAnswer>,
+      )}
     </View>
   );
 }

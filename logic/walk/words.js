@@ -1,0 +1,32 @@
+/** A response's lines or, where it has only one, its clauses. */
+const phrasesOf = text =>
+  (text.includes('\n') ? text : text.replaceAll(', ', ',\n')).split('\n');
+
+function quote({responseId, part, phrase, trailsOff}, locale, responses) {
+  const text = responses.find(({id}) => id === responseId)[part][locale];
+  const words = phrase ? phrasesOf(text)[phrase - 1] : text;
+  return trailsOff ? words.replace(/,$/, '…') : words;
+}
+
+/** An activity in one language. Whatever quotes `words` of the Mass gets them as its `name`. */
+export function activityIn(locale, activity, responses) {
+  function read(value) {
+    if (typeof value !== 'object') {
+      return value;
+    }
+    if (Array.isArray(value)) {
+      return value.map(read);
+    }
+    const readField = ([key, field]) =>
+      key === 'words'
+        ? ['name', quote(field, locale, responses)]
+        : [key, read(field)];
+    return (
+      value[locale] ?? Object.fromEntries(Object.entries(value).map(readField))
+    );
+  }
+  return read(activity);
+}
+
+/** At Mass the priest carries on where the Our Father's Amen would be. */
+export const withoutAmen = prayer => prayer.replace(/\s+Am[eé]n\.$/, '');

@@ -1,0 +1,66 @@
+import {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Settle from '../../../components/dragging/Settle';
+import Copy from '../../../components/text/Copy';
+import LampNote from '../../../components/text/LampNote';
+import {useLanguage} from '../../../data/Store/hooks';
+import {radius, space} from '../../../styles/measures';
+import {palette} from '../../../styles/palette';
+
+/**
+ * The lamp gives a `hint` after a miss, or else a `note` on what was just
+ * done, or else the prompt. The closing line comes once all `isComplete`.
+ */
+export default function Guide({
+  activity,
+  onComplete,
+  isComplete,
+  hint,
+  lead,
+  note,
+}) {
+  const {t} = useLanguage();
+  useEffect(() => {
+    if (isComplete) {
+      onComplete();
+    }
+  }, [isComplete, onComplete]);
+
+  const text = hint ?? note ?? (isComplete ? undefined : activity.prompt);
+  return (
+    <>
+      {text && (
+        <View style={styles.note}>
+          <LampNote
+            lead={hint ? t('question.goodTry') : lead}
+            testID="activity.note"
+            text={text}
+          />
+        </View>
+      )}
+      {isComplete && (
+        <Settle scale={0.96} style={styles.closing}>
+          <Copy
+            centred
+            role="alert"
+            testID="activity.closing"
+            variant="smallLabel">
+            {activity.closing}
+          </Copy>
+        </Settle>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Three lines high, so that the cards beneath keep still as the words change.
+  note: {justifyContent: 'center', minHeight: 66, paddingHorizontal: space.xs},
+  closing: {
+    backgroundColor: palette.honey,
+    borderColor: palette.amber,
+    borderRadius: radius.inset,
+    borderWidth: 2,
+    padding: space.m,
+  },
+});
