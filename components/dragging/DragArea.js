@@ -4,6 +4,7 @@ import {isWobble, nearestBox, visibleParts} from '../../logic/dropping';
 import {arrange} from '../../styles/arrange';
 import {DragContext} from './context';
 import {boxOf} from './measure';
+import {useDragEcho} from './useDragEcho';
 
 const LOOK_EVERY_MS = 80;
 
@@ -20,19 +21,22 @@ async function spotAt(point, spots, scroller) {
  * Holds Draggables and DropSpots. A thing reaches a spot by being dragged
  * there, or by a tap on each; either way `onDrop(thingId, spotId)` is called.
  * The thing named by `offeredId` counts as held until another is taken up.
+ * Given an `aimId`, one tap sends a thing straight to that spot.
  */
 export default function DragArea({
   onDrop,
   offeredId = null,
+  aimId,
   style = arrange.stack,
   children,
 }) {
-  const [chosenId, hold] = useState(null);
+  const [chosenId, choose] = useState(null);
   const [isDragging, setIsDragging] = useState(false);
   const [overId, setOverId] = useState();
   const [spots] = useState(() => new Map());
   const finger = useRef();
   const scroller = useRef();
+  const echo = useDragEcho();
 
   useEffect(() => {
     if (isDragging) {
@@ -50,7 +54,7 @@ export default function DragArea({
 
   function lift(thingId, point) {
     carry(point);
-    hold(thingId);
+    choose(thingId);
     setOverId(undefined);
     setIsDragging(true);
   }
@@ -58,14 +62,22 @@ export default function DragArea({
   function drop(thingId, spotId) {
     // A thing let go elsewhere stays held, ready for a tap on its spot.
     if (spotId !== undefined) {
-      hold(null);
+      choose(null);
       onDrop(thingId, spotId);
     }
   }
 
+  function hold(thingId) {
+    choose(thingId);
+    drop(thingId, aimId);
+  }
+
   async function release(thingId, from, to) {
+    echo.start();
     setIsDragging(false);
-    if (!isWobble(from, to)) {
+    if (to && isWobble(from, to)) {
+      hold(thingId);
+    } else if (to) {
       drop(thingId, await spotAt(to, spots, scroller.current));
     }
   }
@@ -77,7 +89,7 @@ export default function DragArea({
     spots,
     finger,
     scroller,
-    hold,
+    hold: thingId => !echo.isHeard() && hold(thingId),
     lift,
     carry,
     release,
