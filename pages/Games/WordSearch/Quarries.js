@@ -1,0 +1,34 @@
+import {memo} from 'react';
+import Svg, {Path} from 'react-native-svg';
+import {pointOf} from '../../../logic/games/letterGrid';
+import {range} from '../../../logic/lists';
+import {arrange} from '../../../styles/arrange';
+import {palette} from '../../../styles/palette';
+
+const TINTS = ['honey', 'vellum', 'haze', 'vellum', 'lilac', 'vellum'];
+
+/** The pale squares of glass behind the letters, tinted in diamonds from the middle. */
+function Quarries({side}) {
+  const middle = (side - 1) / 2;
+  const squares = TINTS.map(() => '');
+  range(side * side).forEach(cell => {
+    const {x, y} = pointOf(cell, side);
+    const ring = Math.abs(x - middle) + Math.abs(y - middle) - 1;
+    squares[ring % TINTS.length] += `M${x} ${y}h1v1h-1z`;
+  });
+  return (
+    <Svg aria-hidden style={arrange.backdrop} viewBox={`0 0 ${side} ${side}`}>
+      {squares.map((d, index) => (
+        <Path
+          d={d}
+          fill={palette[TINTS[index]]}
+          key={index}
+          stroke={palette.ledge}
+          strokeWidth={0.03}
+        />
+      ))}
+    </Svg>
+  );
+}
+
+export default memo(Quarries);
