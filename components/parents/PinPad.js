@@ -62,7 +62,7 @@ export default function PinPad({prompt, message, isLocked, onEnter}) {
               isLocked && toneSurfaces.disabled,
             ]}
             testID={`pinPad.key.${digit}`}>
-            <Copy maxFontSizeMultiplier={1.5} variant="key">
+            <Copy keepsSize variant="key">
               {digit}
             </Copy>
           </Tappable>

@@ -4,6 +4,7 @@ import {feastOf, stepMonth} from '../../logic/feastDays';
 import {capitalise} from '../../logic/localization';
 import {arrange} from '../../styles/arrange';
 import RoundButton from '../buttons/RoundButton';
+import {useHasLargeText} from '../layout/useScreen';
 import Copy from '../text/Copy';
 import {useMonthTallies} from './useMonthTallies';
 
@@ -25,9 +26,9 @@ export default function MonthStepper({month, onChange, testID}) {
       <View aria-live="polite" style={arrange.fill}>
         <Copy
           centred
-          maxFontSizeMultiplier={1.4}
+
           testID={`${testID}.name`}
-          variant="head">
+          variant={useHasLargeText() ? 'tag' : 'head'}>
           {capitalise(formatFeast(feastOf({month, day: 1}), 'month'))}
         </Copy>
         <Copy centred colour="slate" variant="caption">

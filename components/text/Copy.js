@@ -14,19 +14,25 @@ const UNDER_LARGE_TEXT = {
   label: 'smallLabel',
 };
 
-/** All of the app's text. `variant` names a type size and `colour` a palette entry. */
+/**
+ * All of the app's text. `variant` names a type size and `colour` a palette
+ * entry. Lettering that must fit a key or a grid cell `keepsSize`.
+ */
 export default function Copy({
   variant = 'body',
   colour = 'lead',
   centred,
+  keepsSize,
   style,
   ...rest
 }) {
   const size = (useHasLargeText() && UNDER_LARGE_TEXT[variant]) || variant;
+  const face = keepsSize ? {...typeScale[variant]} : styles[size];
   return (
     <Text
+      allowFontScaling={!keepsSize}
       maxFontSizeMultiplier={2}
-      style={[styles[size], inks[colour], centred && styles.centred, style]}
+      style={[face, inks[colour], centred && styles.centred, style]}
       {...rest}
     />
   );

@@ -32,7 +32,7 @@ function Dial({month}) {
         <Copy
           colour={petal + 1 === month ? 'glow' : 'linen'}
           key={petal}
-          maxFontSizeMultiplier={1}
+          keepsSize
           style={alongPetal(petal, size / 2 - 17)}
           variant="tag">
           {formatFeast(feastOf({month: petal + 1, day: 1}), 'shortMonth')}

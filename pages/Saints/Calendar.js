@@ -54,7 +54,7 @@ export default function Calendar({bar, feast, onChoose}) {
                 centred
                 colour="slate"
                 key={name}
-                maxFontSizeMultiplier={1}
+                keepsSize
                 style={arrange.fill}
                 variant="tag">
                 {name}

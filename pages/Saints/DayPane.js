@@ -37,10 +37,7 @@ export default function DayPane({feast, isChosen, onPress}) {
         {backgroundColor: palette[isChosen ? 'amber' : glass]},
       ]}
       testID={`calendar.day.${feast}`}>
-      <Copy
-        colour={isLit ? 'white' : 'lead'}
-        maxFontSizeMultiplier={1.4}
-        variant="label">
+      <Copy colour={isLit ? 'white' : 'lead'} keepsSize variant="label">
         {day}
       </Copy>
       <View style={styles.stars}>

@@ -44,6 +44,7 @@ function useCaptions() {
 const Tile = memo(function ({id, caption, size}) {
   const {t} = useLanguage();
   const navigation = useNavigation();
+  const {width} = useScreen();
   const {route, hue, emblem} = TILES[id];
   const link = {
     onPress: () => navigation.navigate(route),
@@ -70,7 +71,9 @@ const Tile = memo(function ({id, caption, size}) {
   const windows = (
     <View style={arrange.tightRow}>
       <Picture imageKey="title-guadalupe" thumbnail width={56} />
-      <Picture imageKey="walk-adoration" thumbnail width={56} />
+      {width >= 380 && (
+        <Picture imageKey="walk-adoration" thumbnail width={56} />
+      )}
     </View>
   );
   return (

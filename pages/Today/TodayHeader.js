@@ -34,7 +34,7 @@ export default function TodayHeader({onLanguage}) {
             {t('today.title')}
           </Copy>
         )}
-        <Copy maxFontSizeMultiplier={1.4} testID="today.date" variant="tag">
+        <Copy testID="today.date" variant="tag">
           {capitalise(formatDate(today, 'weekday'))}
         </Copy>
         <View style={styles.season}>
@@ -44,11 +44,7 @@ export default function TodayHeader({onLanguage}) {
               {backgroundColor: VESTMENTS[season.colour]},
             ]}
           />
-          <Copy
-            maxFontSizeMultiplier={1.4}
-            style={arrange.shrink}
-            testID="today.season"
-            variant="caption">
+          <Copy style={arrange.shrink} testID="today.season" variant="caption">
             {t(`churchYear.${season.id}`)}
           </Copy>
         </View>

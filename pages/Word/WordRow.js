@@ -8,7 +8,7 @@ import {useLanguage} from '../../data/Store/hooks';
 export default function WordRow({day, heading, showsMeaning, testID}) {
   const {locale} = useLanguage();
   const navigation = useNavigation();
-  const {term, meaning} = library.wordOn(day);
+  const {term, clue} = library.wordOn(day);
   return (
     <RowCard
       onPress={() => navigation.navigate('Word', {day})}
@@ -24,7 +24,7 @@ export default function WordRow({day, heading, showsMeaning, testID}) {
       </Copy>
       {showsMeaning && (
         <Copy colour="slate" variant="note">
-          {meaning[locale]}
+          {clue[locale]}
         </Copy>
       )}
     </RowCard>
