@@ -1,7 +1,7 @@
 // The rules of putting cards in their places, for ordering and matching alike.
 // A puzzle is `{places, cards}`: the same items, as they belong and as they are dealt.
 import {scramble} from './chance';
-import {unique} from './lists';
+import {inRowsOf, unique} from './lists';
 
 /** Items that share a `key` are interchangeable. */
 const keyOf = item => item.key ?? item.id;
@@ -9,11 +9,10 @@ const withId = (items, id) => items.find(item => item.id === id);
 
 export const fits = (card, place) => keyOf(card) === keyOf(place);
 
-export const mixCards = (items, random) => scramble(items, random, keyOf);
-
-export const dealPuzzle = (items, random) => ({
+/** Mixed an `armful` at a time, a hand of that size always holds the card that comes next. */
+export const dealPuzzle = (items, random, armful = items.length) => ({
   places: items,
-  cards: mixCards(items, random),
+  cards: inRowsOf(armful, items).flatMap(some => scramble(some, random, keyOf)),
 });
 
 /** `moves` are the right drops so far, each `{cardId, placeId}`; `missId` is the card that has just missed. */
@@ -56,17 +55,13 @@ export function readPlacing({cards, places}, progress) {
   const {moves, missedIds, missId} = progress;
   const missed = withId(cards, missId);
   const open = places.filter(({id}) => !moveTo(progress, id));
-  const lastFilled = withId(places, moves.at(-1)?.placeId);
   return {
     places,
     missed,
     /** Where the card that has just missed belongs. */
     hinted: missed && open.find(place => fits(missed, place)),
-    lastFilled,
-    /** The first open place after the one last filled. */
-    upcoming: open.find(
-      place => places.indexOf(place) > places.indexOf(lastFilled),
-    ),
+    lastFilled: withId(places, moves.at(-1)?.placeId),
+    upcoming: open[0],
     placedCount: moves.length,
     isComplete: open.length === 0,
     /** Cards that found their place at the first try. */

@@ -19,7 +19,7 @@ export default function CardFace({card, isRow, pictureWidth = 64, colour}) {
         centred
         colour={colour}
         style={isRow ? arrange.fill : styles.text}
-        variant="tag">
+        variant={pictureWidth > 140 ? 'label' : 'tag'}>
         {text}
       </Copy>
     </View>

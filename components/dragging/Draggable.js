@@ -42,8 +42,8 @@ export default function Draggable({id, frameStyle, style, ...rest}) {
     onDeactivate: ({absoluteX: x, absoluteY: y, canceled}) => {
       'worklet';
       offset.set(withTiming(HOME, {duration: 200}));
-      // A drag that the system cuts short ends where it began.
-      scheduleOnRN(release, id, grip.get(), canceled ? grip.get() : {x, y});
+      // A drag that the system cuts short lands nowhere.
+      scheduleOnRN(release, id, grip.get(), canceled ? null : {x, y});
     },
   });
   const carried = useAnimatedStyle(() => {

@@ -1,0 +1,39 @@
+// The twenty mysteries in order, each with its window. Where the app has none
+// of the scene itself, a window of the same hour or of Mary stands in.
+export const MYSTERIES = {
+  joyful: {
+    annunciation: 'story-annunciation',
+    visitation: 'story-visitation',
+    nativity: 'story-nativity',
+    presentation: 'story-presentation-in-the-temple',
+    finding: 'story-finding-in-the-temple',
+  },
+  luminous: {
+    baptism: 'story-baptism-of-jesus',
+    cana: 'story-wedding-at-cana',
+    kingdom: 'story-sermon-on-the-mount',
+    transfiguration: 'story-transfiguration',
+    eucharist: 'card-thursday-table',
+  },
+  sorrowful: {
+    agony: 'story-gethsemane',
+    scourging: 'title-sorrows',
+    thorns: 'title-sorrows',
+    carrying: 'story-way-of-the-cross',
+    crucifixion: 'story-crucifixion',
+  },
+  glorious: {
+    resurrection: 'story-empty-tomb',
+    ascension: 'story-ascension',
+    pentecost: 'story-pentecost',
+    assumption: 'title-immaculate-conception',
+    coronation: 'title-walsingham',
+  },
+};
+
+export const SET_EMBLEMS = {
+  joyful: 'manger',
+  luminous: 'candle',
+  sorrowful: 'cross',
+  glorious: 'crown',
+};
