@@ -9,3 +9,11 @@ export const questionIn = (
   choices: choices.map(choice => choice[locale]),
   explanation: explanation[locale],
 });
+
+export const answerTo = ({choices, correctIndex}) => choices[correctIndex];
+
+/** Counts a true or false for each question. */
+export const scoreOf = results => ({
+  correct: results.filter(Boolean).length,
+  total: results.length,
+});

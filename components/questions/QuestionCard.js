@@ -9,11 +9,12 @@ import Picture from '../pictures/Picture';
 import Lozenges from '../readers/Lozenges';
 import Copy from '../text/Copy';
 
-/** Crowned by the question's `imageKey`, or else its `emblem`. */
+/** Crowned by the question's `imageKey`, or else its `emblem`. `marks` replaces the lozenges. */
 export default function QuestionCard({
-  question: {prompt, imageKey, emblem},
+  question: {prompt, ask, imageKey, emblem, hue = 'violet'},
   index,
   total,
+  marks,
 }) {
   const {t} = useLanguage();
   const size = useScreen().height < 700 ? 56 : 88;
@@ -23,11 +24,11 @@ export default function QuestionCard({
         {imageKey ? (
           <Picture imageKey={imageKey} thumbnail width={size} />
         ) : (
-          <Pane emblem={emblem} hue="violet" size={size * 1.15} />
+          <Pane emblem={emblem} hue={hue} size={size * 1.15} />
         )}
       </View>
       <View style={arrange.wrappingRow}>
-        <Lozenges count={total} current={index} />
+        {marks ?? <Lozenges count={total} current={index} />}
         <Copy colour="slate" testID="question.place" variant="tag">
           {t('common.question', {number: index + 1, total})}
         </Copy>
@@ -40,6 +41,11 @@ export default function QuestionCard({
         variant={prompt.length > 60 ? 'name' : 'head'}>
         {prompt}
       </Copy>
+      {ask && (
+        <Copy centred colour="pine" variant="smallLabel">
+          {ask}
+        </Copy>
+      )}
     </Card>
   );
 }

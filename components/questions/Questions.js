@@ -7,7 +7,7 @@ import LampNote from '../text/LampNote';
 import AnswerList from './AnswerList';
 import QuestionCard from './QuestionCard';
 
-function Question({question, index, total, heading, onNext}) {
+function Question({question, index, total, heading, marks, onNext}) {
   const {t} = useLanguage();
   const [chosenIndex, setChosenIndex] = useState();
   const isAnswered = chosenIndex !== undefined;
@@ -15,7 +15,12 @@ function Question({question, index, total, heading, onNext}) {
   return (
     <Column {...useScrollToEnd(isAnswered)}>
       {heading}
-      <QuestionCard index={index} question={question} total={total} />
+      <QuestionCard
+        index={index}
+        marks={marks}
+        question={question}
+        total={total}
+      />
       <AnswerList
         choices={question.choices}
         chosenIndex={chosenIndex}
@@ -43,9 +48,10 @@ function Question({question, index, total, heading, onNext}) {
 
 /**
  * Asks each `{prompt, choices, correctIndex, explanation, imageKey | emblem}` in
- * turn, then gives `onFinish` a true or false for each.
+ * turn, then gives `onFinish` a true or false for each. A prompt that is a clue
+ * has its question in `ask`. `renderMarks` may draw the results so far.
  */
-export default function Questions({questions, heading, onFinish}) {
+export default function Questions({questions, heading, renderMarks, onFinish}) {
   const [results, setResults] = useState([]);
   const index = results.length;
   const next = isRight =>
@@ -58,6 +64,7 @@ export default function Questions({questions, heading, onFinish}) {
       heading={heading}
       index={index}
       key={index}
+      marks={renderMarks?.(results)}
       onNext={next}
       question={questions[index]}
       total={questions.length}

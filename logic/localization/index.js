@@ -22,8 +22,9 @@ export function languageFor(locale) {
     {[locale]: TRANSLATIONS[locale]()},
     {locale, missingBehavior: 'error'},
   );
-  // French counts zero as singular.
+  // French counts zero as singular, unless a phrase has its own wording for none.
   i18n.pluralization.register('fr', (_, count) => [
+    ...(count === 0 ? ['zero'] : []),
     count < 2 ? 'one' : 'other',
   ]);
 

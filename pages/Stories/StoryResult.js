@@ -1,15 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import QuietButton from '../../components/buttons/QuietButton';
-import Card from '../../components/layout/Card';
 import Column from '../../components/layout/Column';
-import Icon from '../../components/pictures/Icon';
 import Picture from '../../components/pictures/Picture';
+import AnswerRecap from '../../components/questions/AnswerRecap';
 import Copy from '../../components/text/Copy';
 import {library} from '../../data/Library';
 import {useLanguage} from '../../data/Store/hooks';
 import {arrange} from '../../styles/arrange';
-import {space} from '../../styles/measures';
 import StoryRow from './StoryRow';
 
 export default function StoryResult({story, questions, results}) {
@@ -30,23 +28,13 @@ export default function StoryResult({story, questions, results}) {
           {t('stories.finished')}
         </Copy>
       </View>
-      {questions.map(({id, prompt, choices, correctIndex}, index) => (
-        <Card colour="vellum" key={id} style={styles.answer}>
-          <Copy colour="bronze" variant="tag">
-            {t(results[index] ? 'stories.remembered' : 'stories.toRemember')}
-          </Copy>
-          <Copy variant="note">{prompt}</Copy>
-          <View style={arrange.tightRow}>
-            <Icon colour="emerald" name="check-circle" />
-            <Copy
-              colour="emerald"
-              style={arrange.fill}
-              testID={`storyResult.answer.${index}`}
-              variant="label">
-              {choices[correctIndex]}
-            </Copy>
-          </View>
-        </Card>
+      {questions.map((question, index) => (
+        <AnswerRecap
+          isRight={results[index]}
+          key={question.id}
+          question={question}
+          testID={`storyResult.answer.${index}`}
+        />
       ))}
       {next && (
         <StoryRow
@@ -63,7 +51,3 @@ export default function StoryResult({story, questions, results}) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  answer: {gap: space.xs, paddingVertical: space.m},
-});
