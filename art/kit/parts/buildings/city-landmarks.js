@@ -1,5 +1,5 @@
 // Buildings that name a city: Paris, Seville, and the ruins of a Roman town.
-import {box, oval, spokes} from '../../../engine/shapes.js';
+import {box, oval} from '../../../engine/shapes.js';
 import {BRIGHT, FINE} from '../../shared/ornaments.js';
 import {
   corners,
@@ -8,7 +8,6 @@ import {
   masonry,
   openings,
   portal,
-  shaft,
   spaced,
   spokedDisc,
   uprights,
