@@ -6,9 +6,13 @@ import {lancet} from './lancet.js';
 import {medals} from './medals.js';
 import {niche} from './niche.js';
 import {pauses} from './pauses.js';
+import {rosary} from './rosary.js';
+import {poses} from './poses.js';
 import {roses} from './roses.js';
 import {surrounds} from './surrounds.js';
 import {tiles} from './tiles.js';
+import {walk} from './walk.js';
+import {veils} from './veils.js';
 
 export const DRAWINGS = {
   mark: {svg: readSvg('mark'), pixels: 600},
@@ -20,7 +24,11 @@ export const DRAWINGS = {
   ...medals,
   ...niche,
   ...pauses,
+  ...rosary,
+  ...poses,
   ...roses,
   ...surrounds,
   ...tiles,
+  ...walk,
+  ...veils,
 };
