@@ -8,8 +8,14 @@ import {useSaved} from '../../data/Store/hooks';
 import {arrange} from '../../styles/arrange';
 import {palette} from '../../styles/palette';
 
-/** How wide a step's picture is in each tier, from the sill up, in a window 800 wide. */
-const PICTURE_WIDTHS = [118, 136, 102, 124, 100];
+/** The width of a step's picture in each tier, from the sill up, and the gap beside it, in a window 800 wide. */
+const TIERS = [
+  {pane: 118, gap: 4},
+  {pane: 136, gap: 66},
+  {pane: 102, gap: 4},
+  {pane: 124, gap: 4},
+  {pane: 100, gap: 4},
+];
 
 /** The drawing of all five tiers, cut to the one that starts at `top`. */
 function TierGlass({top, width, light}) {
@@ -47,7 +53,9 @@ function StepPane({step, width, isLit}) {
 /** One window with a tier for each chapter, read from the sill upwards. Each step walked lights its own picture. */
 export default function ChapterWindow({chapters, width, label}) {
   const {walked} = useSaved('walk');
-  const inner = width * (800 / 880);
+  // The stone surround is 880 wide.
+  const unit = width / 880;
+  const inner = 800 * unit;
   const tierHeight = (inner * PICTURE_RATIO) / chapters.length;
   return (
     <View
@@ -64,8 +72,8 @@ export default function ChapterWindow({chapters, width, label}) {
             {
               width: inner,
               height: tierHeight,
-              gap: inner / (steps.length > 3 || index > 1 ? 200 : 12),
-              paddingBottom: inner / 50,
+              gap: TIERS[index].gap * unit,
+              paddingBottom: 16 * unit,
             },
           ]}>
           <TierGlass
@@ -78,7 +86,7 @@ export default function ChapterWindow({chapters, width, label}) {
               isLit={step.id in walked}
               key={step.id}
               step={step}
-              width={(PICTURE_WIDTHS[index] * inner) / 800}
+              width={TIERS[index].pane * unit}
             />
           ))}
         </View>

@@ -8,16 +8,19 @@ import {useLanguage} from '../../data/Store/hooks';
 import {arrange} from '../../styles/arrange';
 import {space} from '../../styles/measures';
 
-/** What a rehearsal's other parts need of the screen's height. */
-const ROOM_FOR_CARDS = 600;
+/** What a rehearsal's other parts need of the screen's height. Long lines need less. */
+const ROOM_FOR_CARDS = {narrow: 600, wide: 520};
 const LEAST_PICTURE = 64;
 
 /** Where in the Mass a response belongs, under its step's window or, on a short screen, beside it. */
 export default function Moment({id, step}) {
   const {locale} = useLanguage();
-  const {height, hasLargeText} = useScreen();
+  const {height, isWide, hasLargeText} = useScreen();
   const {cue, moment} = library.get('responses', id);
-  const spare = Math.min(280, (height - ROOM_FOR_CARDS) / PICTURE_RATIO);
+  const spare = Math.min(
+    280,
+    (height - ROOM_FOR_CARDS[isWide ? 'wide' : 'narrow']) / PICTURE_RATIO,
+  );
   const isTall = spare > 180;
   return (
     <Card

@@ -14,7 +14,7 @@ import {useWalkPlace} from './useWalkPlace';
 
 export default function WalkMap({navigation}) {
   const {t} = useLanguage();
-  const {isWide, columnWidth} = useScreen();
+  const {isWide, columnWidth, hasLargeText} = useScreen();
   const isStill = useStillness();
   const place = useWalkPlace();
   const {map, scrolling} = useGarlands(place.id);
@@ -30,7 +30,7 @@ export default function WalkMap({navigation}) {
   );
   return (
     <Page
-      action={isWide ? undefined : showDoors}
+      action={isWide || hasLargeText ? undefined : showDoors}
       isDark
       testID="walkMap"
       title={t('walk.title')}>

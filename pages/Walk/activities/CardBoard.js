@@ -9,8 +9,9 @@ export default function CardBoard({placing, children, ...guideProps}) {
   return (
     <DragArea offeredId={missed?.id} onDrop={drop}>
       <Panel stage={children}>
-        <Guide hint={missed?.hint} isComplete={isComplete} {...guideProps} />
-        {!isComplete && <Tray placing={placing} />}
+        <Tray placing={placing}>
+          <Guide hint={missed?.hint} isComplete={isComplete} {...guideProps} />
+        </Tray>
       </Panel>
     </DragArea>
   );

@@ -40,7 +40,8 @@ export default function Discover(props) {
   const {views, isSearch} = props.activity;
   const [foundIds, setFoundIds] = useState([]);
   const [{view, last, hasStrayed}, setLook] = useState({view: views[0]});
-  const width = usePanel().sceneWidth(views.length > 1 ? 210 : 170, 256);
+  const {sceneWidth} = usePanel();
+  const width = views.length > 1 ? sceneWidth(210, 184) : sceneWidth(170, 240);
   const isFound = ({id}) => foundIds.includes(id);
   const isSearched = ({spots}) => spots.every(isFound);
 

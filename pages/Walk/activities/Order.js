@@ -10,42 +10,40 @@ import CardBoard from './CardBoard';
 import Niche from './Niche';
 import {useDeal} from './useDeal';
 
-/** The narrowest column that holds a card's longest word. */
-const LEAST_COLUMN = 64;
-
+/** How many arches stand in a row, and how wide each is. */
 function useArcade(count) {
-  const {width, height, isShort, isWide} = usePanel();
-  const hasLargeText = useHasLargeText();
-  const inOneRow = count === 4 && !isWide ? 4 : 3;
-  const columns = count === 4 && isWide ? 2 : inOneRow;
-  const rows = Math.ceil(count / columns);
-  const tallest = (height * (isWide ? 0.62 : 0.3)) / rows;
-  const widest = Math.min(
-    width / columns - space.s,
-    tallest / PICTURE_RATIO,
-    160,
-  );
-  return hasLargeText
-    ? {columns: 1, width: target.least, isList: true}
-    : {columns, width: Math.max(isShort ? target.least : LEAST_COLUMN, widest)};
+  const {width, height, isWide} = usePanel();
+  const forFour = isWide ? 2 : 4;
+  const columns = count === 4 ? forFour : 3;
+  const rowHeight =
+    (height * (isWide ? 0.62 : 0.3)) / Math.ceil(count / columns);
+  const wanted = Math.max(64, rowHeight / PICTURE_RATIO);
+  return {columns, width: Math.min(width / columns - space.s, wanted, 160)};
 }
 
-/** Pictures to set, in their order, into a row of numbered arches. */
+/** Pictures to set, in their order, into numbered arches. */
 export default function Order(props) {
   const placing = useDeal(props.activity.cards);
-  const {columns, width, isList} = useArcade(placing.places.length);
-  // The name's room is kept from the start, so that nothing moves under a finger.
+  const arcade = useArcade(placing.places.length);
+  const hasLargeText = useHasLargeText();
+  // Where room is short, the names wait until the cards have left it free.
+  const hasNames = !(usePanel().isShort || hasLargeText) || placing.isComplete;
+  const isRow = hasLargeText && hasNames;
+  const {columns, width} = isRow ? {columns: 1, width: target.least} : arcade;
+  // An unseen name keeps its room, so that nothing moves under a finger.
   const arch = ({place, number, card}) => (
-    <View style={[styles.arch, isList && arrange.tightRow]}>
+    <View style={[styles.arch, isRow && arrange.tightRow]}>
       <Niche card={card} mark={number} width={width} />
-      <Copy
-        aria-hidden={!card}
-        centred={!isList}
-        colour="vellum"
-        style={[arrange.shrink, !card && styles.unseen]}
-        variant="caption">
-        {place.text}
-      </Copy>
+      {hasNames && (
+        <Copy
+          aria-hidden={!card}
+          centred={!isRow}
+          colour="vellum"
+          style={[arrange.shrink, !card && styles.unseen]}
+          variant="caption">
+          {place.text}
+        </Copy>
+      )}
     </View>
   );
   return (

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import DragArea from '../../../components/dragging/DragArea';
 import Place from '../../../components/dragging/Place';
 import {frameOf} from '../../../logic/walk/scenes';
-import {radius, target} from '../../../styles/measures';
+import {target} from '../../../styles/measures';
 import {palette} from '../../../styles/palette';
 import Panel from '../step/Panel';
 import {usePanel} from '../step/usePanel';
@@ -13,23 +13,18 @@ import Scene, {Resting, Ring} from './Scene';
 import Tray from './Tray';
 import {useSetOut} from './useSetOut';
 
-function SetThing({place: {imageKey, spot}, sceneWidth}) {
+function SetThing({place: {imageKey, spot}, ...look}) {
   const Arrival = spot.rests ? Resting : Pouring;
-  return (
-    <Arrival
-      box={spot.rests ?? spot.box}
-      imageKey={imageKey}
-      sceneWidth={sceneWidth}
-    />
-  );
+  return <Arrival box={spot.rests ?? spot.box} imageKey={imageKey} {...look} />;
 }
 
 /** The "place" activity: things are carried on to a scene, and stay there. */
 export default function SetOut(props) {
-  const {scene, finished, things, leftovers} = props.activity;
+  const {scene, finished, things, leftovers, isInTurn} = props.activity;
   const board = useSetOut(props.activity);
   const {placing} = board;
-  const width = usePanel().sceneWidth(things.length > 1 ? 300 : 230, 200);
+  const [awaited] = board.shown;
+  const width = usePanel().sceneWidth(things.length > 1 ? 320 : 230, 184);
   const isFinished = placing.isComplete && finished;
   // The finished scene has the resting things drawn in.
   const set = placing.places.filter(
@@ -39,11 +34,15 @@ export default function SetOut(props) {
   const stage = (
     <Scene
       imageKey={isFinished ? finished.scene : scene}
+      imageKeys={finished && [scene, finished.scene]}
       onStray={board.stray}
       width={width}>
       {set.map(place => (
         <SetThing key={place.id} place={place} sceneWidth={width} />
       ))}
+      {isInTurn && awaited?.spot.rests && (
+        <SetThing isGhost key={awaited.id} place={awaited} sceneWidth={width} />
+      )}
       {board.shown.map(place => (
         <Place
           key={place.id}
@@ -59,13 +58,14 @@ export default function SetOut(props) {
   return (
     <DragArea offeredId={board.offeredId} onDrop={placing.drop}>
       <Panel stage={stage}>
-        <Guide
-          hint={placing.hinted?.hint}
-          isComplete={board.isComplete}
-          note={board.note}
-          {...props}
-        />
-        {!placing.isComplete && <Tray placing={placing} />}
+        <Tray placing={placing}>
+          <Guide
+            hint={placing.hinted?.hint}
+            isComplete={board.isComplete}
+            note={board.note}
+            {...props}
+          />
+        </Tray>
         {board.isCounting && (
           <Leftovers
             {...leftovers}
@@ -79,5 +79,5 @@ export default function SetOut(props) {
 }
 
 const styles = StyleSheet.create({
-  spot: {backgroundColor: `${palette.glow}40`, borderRadius: radius.round},
+  spot: {backgroundColor: `${palette.glow}40`, borderRadius: '50%'},
 });

@@ -14,7 +14,7 @@ import Options from './Options';
 
 /** Windows only to look at. All are there from the start, and no tap changes them. */
 function Vigil({scene, wings = [], caption}) {
-  const {width, sceneWidth} = usePanel();
+  const {width, isWide, sceneWidth} = usePanel();
   const hasLargeText = useHasLargeText();
   const [before, after] = wings.map(wing => (
     <Picture imageKey={wing.scene} width={width / 4} />
@@ -26,7 +26,10 @@ function Vigil({scene, wings = [], caption}) {
   );
   return (
     <>
-      <Picture imageKey={scene} width={sceneWidth(280, 144)} />
+      <Picture
+        imageKey={scene}
+        width={sceneWidth(170 + width / 3, 128) * (isWide ? 0.72 : 1)}
+      />
       <View style={[arrange.tightRow, styles.sill]}>
         {before}
         {!hasLargeText && words}

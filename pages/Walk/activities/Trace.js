@@ -18,7 +18,7 @@ import {usePanel} from '../step/usePanel';
 import Guide from './Guide';
 import Scene, {Ring} from './Scene';
 
-const BEAM = 22;
+const BEAM = 12;
 
 /** The line of light between two spots, one above or beside the other. */
 const beamBetween = ({box: [x1, y1]}, {box: [x2, y2]}) => [
@@ -44,7 +44,7 @@ function Stroke({nextId, onReach}) {
 export default function Trace(props) {
   const {scene, start, spots} = props.activity.trace;
   const [{count, hasMissed}, setTracing] = useState(NOTHING_TRACED);
-  const width = usePanel().sceneWidth(170, 256);
+  const width = usePanel().sceneWidth(170, 240);
   const [last, next] = [spots[count - 1], spots[count]];
   const touch = id => setTracing(before => traceTo(spots, before, id));
   const frame = box => frameOf(box, width, target.least);
@@ -53,6 +53,7 @@ export default function Trace(props) {
   const stage = (
     <Scene
       imageKey={last?.scene ?? scene}
+      imageKeys={[scene, ...spots.map(spot => spot.scene)]}
       onStray={() => touch(null)}
       width={width}>
       {strokes.map(([from, to]) => (

@@ -11,9 +11,8 @@ import {space} from '../../../styles/measures';
 import {usePanel} from '../step/usePanel';
 
 /** The cards still to place. A short screen offers a row at a time, to keep their places in view. */
-export default function Tray({placing}) {
-  const {t} = useLanguage();
-  const {width, isShort} = usePanel();
+function Cards({placing}) {
+  const {width, isShort, isWide} = usePanel();
   const hasLargeText = useHasLargeText();
   const {places} = placing;
   const fitting = useCardColumns(places, width);
@@ -26,7 +25,9 @@ export default function Tray({placing}) {
     <CardFace
       card={card}
       pictureWidth={
-        isShort ? 44 : Math.min(share * 0.68, places.length > 4 ? 56 : 84)
+        isShort
+          ? 44
+          : Math.min(share * 0.68, places.length > 4 && !isWide ? 56 : 84)
       }
     />
   );
@@ -39,16 +40,30 @@ export default function Tray({placing}) {
     </View>
   );
   return (
+    <Hand
+      columns={columns}
+      placing={placing}
+      renderCard={areAlike ? unnamed : named}
+      size={isShort || hasLargeText ? columns : undefined}
+    />
+  );
+}
+
+/** The lamp's words, as `children`, and the cards. Large words go second, to leave the cards near their places. */
+export default function Tray({placing, children}) {
+  const {t} = useLanguage();
+  const hasLargeText = useHasLargeText();
+  const cards = !placing.isComplete && <Cards placing={placing} />;
+  return (
     <>
-      <Hand
-        columns={columns}
-        placing={placing}
-        renderCard={areAlike ? unnamed : named}
-        size={isShort || hasLargeText ? columns : undefined}
-      />
-      <Copy centred colour="slate" style={styles.how} variant="caption">
-        {t('walk.howToPlace')}
-      </Copy>
+      {hasLargeText && cards}
+      {children}
+      {!hasLargeText && cards}
+      {cards && (
+        <Copy centred colour="slate" style={styles.how} variant="caption">
+          {t('walk.howToPlace')}
+        </Copy>
+      )}
     </>
   );
 }

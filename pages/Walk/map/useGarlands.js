@@ -11,7 +11,10 @@ export function useGarlands(placeId) {
   const width = Math.min(screen.width, screen.isWide ? 560 : widths.column);
   const measures = {
     width,
-    beadSize: Math.min(64, Math.max(50, Math.floor(width / 7.4))),
+    beadSize: Math.max(
+      50,
+      Math.floor(Math.min(72, width / 7.4, screen.height / 14.5)),
+    ),
     headingHeight: screen.hasLargeText ? 84 : 44,
   };
   const map = hangGarlands(useChapters(), measures);

@@ -6,6 +6,8 @@ import {space, widths} from '../../../styles/measures';
 const CHROME = 180;
 /** Under this, a stage and all of its cards cannot be seen at once. */
 const SHORT = 590;
+/** Enough of what follows a panel to show that the page goes on. */
+const GLIMPSE = 48;
 export const PANEL_PADDING = space.s;
 
 /** The room in a Panel: the `width` inside either half, and the `height` in view. */
@@ -19,7 +21,8 @@ export function usePanel() {
     isShort: !isWide && room.height < SHORT,
     /** The widest scene that leaves `trayHeight` in view beneath it, but never under `least`. */
     sceneWidth(trayHeight, least) {
-      const free = room.height - 2 * PANEL_PADDING - (isWide ? 0 : trayHeight);
+      const free =
+        room.height - 2 * PANEL_PADDING - (isWide ? GLIMPSE : trayHeight);
       return Math.min(room.width, 480, Math.max(least, free / PICTURE_RATIO));
     },
   };
