@@ -1,0 +1,9 @@
+<resources>
+
+    <!-- From Android 12 the system draws the launch screen. -->
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowSplashScreenBackground">@color/launch_background</item>
+        <item name="android:windowSplashScreenAnimatedIcon">@drawable/launch_mark</item>
+    </style>
+
+</resources>

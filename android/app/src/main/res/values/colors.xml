@@ -1,0 +1,3 @@
+<resources>
+    <color name="launch_background">#0d3f41</color>
+</resources>
