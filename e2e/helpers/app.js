@@ -28,6 +28,17 @@ function drive(page) {
     }
   }
 
+  /** `options` are the preview's address options. */
+  function visit(options) {
+    const query = {
+      scenario: 'first-day',
+      date: '2027-10-04',
+      seed: 1,
+      ...options,
+    };
+    return page.goto(`/?${new URLSearchParams(query)}`);
+  }
+
   const setVisibility = value =>
     page.evaluate(state => {
       Object.defineProperty(document, 'visibilityState', {
@@ -42,15 +53,9 @@ function drive(page) {
     tap,
     centreOf,
     setVisibility,
-    /** Opens a scenario on Today. `options` are the preview's address options. */
+    visit,
     async open(options) {
-      const query = {
-        scenario: 'first-day',
-        date: '2027-10-04',
-        seed: 1,
-        ...options,
-      };
-      await page.goto(`/?${new URLSearchParams(query)}`);
+      await visit(options);
       await expect(get('today.saint')).toBeVisible();
     },
     enterPin: pin => tap(...[...pin].map(digit => `pinPad.key.${digit}`)),

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import PillButton from '../../components/buttons/PillButton';
 import NaveMessage from '../../components/layout/NaveMessage';
 import {useCountdown} from '../../components/layout/useCountdown';
@@ -27,9 +28,13 @@ export default function Break() {
           onPress={takeBreak}
           testID="break.dismiss"
           text={seconds ? t('break.wait', {seconds}) : t('common.continue')}
+          style={styles.readable}
           tone={seconds ? 'dark' : 'gold'}
         />
       </NaveMessage>
     </Curtain>
   );
 }
+
+// The countdown must be read while the button rests.
+const styles = StyleSheet.create({readable: {opacity: 1}});

@@ -1,0 +1,72 @@
+/** Runs inside the page, before its script, and leaves `window.stopwatch` there. */
+function installStopwatch() {
+  let presses = 0;
+  const selector = id =>
+    id.endsWith('*')
+      ? `[data-testid^="${id.slice(0, -1)}"]`
+      : `[data-testid="${id}"]`;
+  const find = id =>
+    [...document.querySelectorAll(selector(id))].find(
+      element => !element.closest('[aria-hidden="true"]'),
+    );
+
+  // A message posted from a frame callback arrives once that frame has been painted.
+  const painted = () =>
+    new Promise(resolve =>
+      requestAnimationFrame(() => {
+        const {port1, port2} = new MessageChannel();
+        port1.onmessage = () => resolve(performance.now());
+        port2.postMessage(null);
+      }),
+    );
+
+  const changed = isDone =>
+    new Promise(resolve =>
+      new MutationObserver((_, observer) => {
+        if (isDone()) {
+          observer.disconnect();
+          resolve(painted());
+        }
+      }).observe(document, {
+        attributes: true,
+        characterData: true,
+        childList: true,
+        subtree: true,
+      }),
+    );
+
+  function press(element) {
+    if (element.tagName === 'INPUT') {
+      element.focus();
+      document.execCommand('insertText', false, 't');
+    } else {
+      // Presses land far apart, so that none is taken for a double tap.
+      element.dispatchEvent(
+        new MouseEvent('click', {
+          bubbles: true,
+          clientX: (++presses % 2) * 100,
+        }),
+      );
+    }
+  }
+
+  window.stopwatch = {
+    has: id => Boolean(find(id)),
+    started: changed(() => find('today.verse.text') ?? find('first')).then(
+      time => time - window.entryTime,
+    ),
+    /** Milliseconds from pressing `id` until `shows` is painted, or else until any change is. */
+    async time(id, shows) {
+      if (!find(id)) {
+        await changed(() => find(id));
+      }
+      const element = find(id);
+      const done = changed(() => !shows || find(shows));
+      const start = performance.now();
+      press(element);
+      return (await done) - start;
+    },
+  };
+}
+
+exports.installStopwatch = installStopwatch;
