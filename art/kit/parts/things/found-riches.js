@@ -1,7 +1,7 @@
 // The pearl of great price, and the treasure hidden in a field.
 import {scallop} from '../../../engine/cut.js';
 import {LEAD, shade} from '../../../engine/palette.js';
-import {box, oval, spokes, star} from '../../../engine/shapes.js';
+import {box, spokes, star} from '../../../engine/shapes.js';
 import {BRIGHT, FINE, paned, points, slab} from '../../shared/ornaments.js';
 import {coin} from './treasure.js';
 
