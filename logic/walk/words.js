@@ -2,9 +2,22 @@
 const phrasesOf = text =>
   (text.includes('\n') ? text : text.replaceAll(', ', ',\n')).split('\n');
 
-function quote({responseId, part, phrase, trailsOff}, locale, responses) {
-  const text = responses.find(({id}) => id === responseId)[part][locale];
+const LAST_WORD = /[ -]([^ -]+)$/;
+
+/** The Sign of the Cross `holds` its last word back for the second shoulder, which `finishes` it. */
+function quote(
+  {responseId, part, phrase, trailsOff, lastWord},
+  locale,
+  responses,
+) {
+  const response = responses.find(({id}) => id === responseId);
+  const text = response[part][locale];
   const words = phrase ? phrasesOf(text)[phrase - 1] : text;
+  if (lastWord) {
+    return lastWord === 'holds'
+      ? words.replace(LAST_WORD, '…')
+      : `…${words.match(LAST_WORD)[1]} ${response.answer[locale]}`;
+  }
   return trailsOff ? words.replace(/,$/, '…') : words;
 }
 

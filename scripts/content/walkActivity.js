@@ -22,6 +22,7 @@ const words = z.strictObject({
   part: z.enum(['cue', 'answer']),
   phrase: count.optional(),
   trailsOff: flag,
+  lastWord: z.enum(['holds', 'finishes']).optional(),
 });
 
 const backdrop = z.strictObject({scene: slug});

@@ -1,19 +1,18 @@
-import {readFileSync} from 'node:fs';
-import {create} from 'fontkit';
+import {loadSync} from 'opentype.js';
 import {unique} from '../../logic/lists';
 import {LOCALES} from '../../logic/localization';
 import {fonts} from '../../styles/type';
 import {everyText} from '../helpers/texts';
 
 const characters = unique(
-  LOCALES.flatMap(everyText).join('').replaceAll('\n', ''),
+  LOCALES.flatMap(locale => everyText(locale))
+    .join('')
+    .replaceAll('\n', ''),
 );
 
 test.each(Object.values(fonts))('%s has every character we use', name => {
-  const font = create(readFileSync(`assets/fonts/${name}.ttf`));
+  const font = loadSync(`assets/fonts/${name}.ttf`);
   expect(
-    characters.filter(
-      character => !font.hasGlyphForCodePoint(character.codePointAt(0)),
-    ),
+    characters.filter(character => !font.charToGlyphIndex(character)),
   ).toEqual([]);
 });

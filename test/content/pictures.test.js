@@ -62,7 +62,7 @@ describe('portraits', () => {
       Object.entries(layers)
         .flatMap(([name, {part = name, outfit, holds = []}]) => [
           outfit?.split(' ')[0] ?? part,
-          ...holds.map(thing => thing.part),
+          ...[holds].flat().map(thing => thing.part),
         ])
         .sort()
         .join();

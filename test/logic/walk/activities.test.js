@@ -101,3 +101,13 @@ test('a small spot grows about its centre to fit a finger', () => {
     height: 100,
   });
 });
+
+test('the Sign of the Cross names the Holy Spirit across both shoulders', () => {
+  const {activity} = library.get('eucharist', 'enter');
+  const shoulders = locale =>
+    activityIn(locale, activity, library.all('responses'))
+      .trace.spots.slice(2)
+      .map(({says}) => says.name);
+  expect(shoulders('en')).toEqual(['and of the Holy…', '…Spirit. Amen.']);
+  expect(shoulders('fr')).toEqual(['et du Saint…', '…Esprit. Amen.']);
+});
