@@ -1,4 +1,5 @@
 // Every fixed drawing, by the name that the app asks for.
+import {cardBack} from './cardBack.js';
 import {emblems} from './emblems.js';
 import {readSvg} from './files.js';
 import {grounds} from './grounds.js';
@@ -19,6 +20,7 @@ export const DRAWINGS = {
   bookmark: {svg: readSvg('bookmark'), pixels: 72},
   divider: {svg: readSvg('divider'), pixels: 480},
   lancet,
+  'card-back': cardBack,
   ...emblems,
   ...grounds,
   ...medals,

@@ -14,6 +14,7 @@ export default {
   'bead-sapphire': () => require('./bead-sapphire.webp'),
   'bead-violet': () => require('./bead-violet.webp'),
   'bookmark': () => require('./bookmark.webp'),
+  'card-back': () => require('./card-back.webp'),
   'divider': () => require('./divider.webp'),
   'emblem-altar': () => require('./emblem-altar.webp'),
   'emblem-ambo': () => require('./emblem-ambo.webp'),

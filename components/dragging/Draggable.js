@@ -16,9 +16,16 @@ const HOME = {x: 0, y: 0};
 
 /**
  * A card to drag or tap. `frameStyle` places it among its neighbours and
- * `style` dresses it. Put it after its DropSpots, so that it travels over them.
+ * `style` dresses it, with `heldStyle` while it is held. Put it after its
+ * DropSpots, so that it travels over them.
  */
-export default function Draggable({id, frameStyle, style, ...rest}) {
+export default function Draggable({
+  id,
+  frameStyle,
+  style,
+  heldStyle = styles.held,
+  ...rest
+}) {
   const {heldId, hold, lift, carry, release} = useContext(DragContext);
   // A pan's own translation leaves out the first movement, so the card would trail the finger.
   const grip = useSharedValue(HOME);
@@ -61,7 +68,7 @@ export default function Draggable({id, frameStyle, style, ...rest}) {
           aria-checked={isHeld}
           onPress={() => hold(id)}
           role="radio"
-          style={[styles.card, style, isHeld && styles.held]}
+          style={[styles.card, style, isHeld && heldStyle]}
           {...rest}
         />
       </Animated.View>

@@ -35,5 +35,8 @@ export const library = {
   verseOn: day => pickOn('verses', day),
   /** Such a picture never becomes a game piece. */
   showsHost: imageKey => hostPictures.includes(imageKey),
+  /** Where a picture differs from its changed twin, if it has one. */
+  differencesIn: imageKey =>
+    require('../../assets/differenceSpots.json')[imageKey],
   cite: (ref, locale) => citeScripture(ref, locale, all('books')),
 };

@@ -1,26 +1,8 @@
-import {StyleSheet, View} from 'react-native';
-import Picture from '../../../../components/pictures/Picture';
 import {library} from '../../../../data/Library';
-import {space} from '../../../../styles/measures';
+import Triptych from '../Triptych';
 
-const WIDTHS = [68, 96, 68];
+const portraitOf = id => library.get('saints', id).imageKey;
 
-/** Three of the round's saints, as a triptych. */
 export default function SaintsKeepsake({round}) {
-  return (
-    <View style={styles.triptych}>
-      {round.saintIds.slice(-WIDTHS.length).map((id, i) => (
-        <Picture
-          imageKey={library.get('saints', id).imageKey}
-          key={id}
-          thumbnail
-          width={WIDTHS[i]}
-        />
-      ))}
-    </View>
-  );
+  return <Triptych imageKeys={round.saintIds.map(portraitOf)} />;
 }
-
-const styles = StyleSheet.create({
-  triptych: {alignItems: 'flex-end', flexDirection: 'row', gap: space.s},
-});
