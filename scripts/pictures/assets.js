@@ -21,7 +21,7 @@ export function writeAsset(file, contents) {
 function writeIndex(folder, files) {
   const lines = files.map(
     file =>
-      `  '${path.basename(file, '.webp')}': () => require('.${file.slice(folder.length)}'),\n`,
+      `  '${path.parse(file).name}': () => require('.${file.slice(folder.length)}'),\n`,
   );
   writeAsset(
     `${folder}/index.js`,
@@ -33,7 +33,7 @@ function removeOthers(folder, files) {
   const kept = new Set(files.map(file => path.normalize(file)));
   readdirSync(folder, {recursive: true})
     .map(file => path.join(folder, file))
-    .filter(file => file.endsWith('.webp') && !kept.has(file))
+    .filter(file => /\.(webp|json)$/.test(file) && !kept.has(file))
     .forEach(file => rmSync(file));
 }
 

@@ -1,10 +1,12 @@
-// Brings the pictures, thumbnails and fixed drawings in assets/ up to date with art/.
+// Brings the pictures, thumbnails, fixed drawings and colouring pages in assets/ up to date with art/.
 import {DRAWINGS} from '../../art/drawings/index.js';
 import {rosePanes} from '../../art/drawings/rosePanes.js';
 import {sourcesHash} from '../../art/hashes.js';
 import {FOLDERS, drawingFile, rendersOf} from '../../art/outputs/renders.js';
 import {listRecipes} from '../../art/recipes.js';
 import {publish, writeAsset} from './assets.js';
+import {buildDifferences} from './differences.js';
+import {buildColouring} from './colouring.js';
 import {drawingJobs, pictureJobs} from './jobs.js';
 import {readManifest, writeManifest} from './manifest.js';
 import {runJobs} from './pool.js';
@@ -61,3 +63,6 @@ writeManifest({...manifest, sources});
 console.log(
   `Drew ${redrawn.pictures} of ${keys.length} pictures and ${redrawn.drawings} of ${names.length} drawings.`,
 );
+await buildDifferences();
+
+await buildColouring();
