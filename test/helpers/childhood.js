@@ -7,16 +7,18 @@ import {STARTING_STATE} from '../../data/Store/reducers/state';
 import {pickOne} from '../../logic/chance';
 import {feastOn} from '../../logic/feastDays';
 import {GAME_IDS} from '../../logic/games/record';
-import {palette} from '../../styles/palette';
+import {paints} from '../../styles/paints';
 import {seededRandom} from '../standIns/random';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
-const COLOURS = [
-  palette.ruby,
-  palette.sapphire,
-  palette.emerald,
-  palette.amber,
+const PAINT_CHOICES = [
+  [/\.(face|hands?)-/, ['tanSkin']],
+  [/\.(hair|beard)-/, ['brown']],
+  [/\.halo-/, ['gold']],
+  [/./, Object.keys(paints).filter(name => !name.endsWith('Skin'))],
 ];
+const paintsFor = region =>
+  PAINT_CHOICES.find(([part]) => part.test(region))[1];
 
 /** One day's reading and play, through the store's actions. */
 export function spendDay(actions, today, now, random) {
@@ -24,7 +26,7 @@ export function spendDay(actions, today, now, random) {
   function colour(id) {
     const fills = library
       .get('colouring', id)
-      .regionIds.map(region => [region, pickOne(COLOURS, random)]);
+      .regionIds.map(region => [region, pickOne(paintsFor(region), random)]);
     actions.colourPicture(id, Object.fromEntries(fills));
   }
   function walk(id) {
