@@ -5,6 +5,8 @@ import {lookUp, points} from '../options.js';
 
 const SHOULDER = [104, 70];
 const [UPPER_ARM, FOREARM] = [176, 150];
+/** A lone finger within this many degrees of upright looks rude at a small size, so such a hand is drawn open. */
+const UPRIGHT = 50;
 
 /** `turn` is where the fingers point, in degrees clockwise from up; `flip` puts the thumb on the other side. */
 function arm(joints, hand, turn, extras) {
@@ -30,10 +32,10 @@ export const POSES = {
   offer: arm('138,280 206,232', 'cup', 78),
   staff: arm('146,284 216,200', 'grip', 12, {flip}),
   bless: arm('150,282 210,166', 'bless', 6),
-  teach: arm('150,282 212,170', 'point', 6),
+  teach: arm('150,282 212,170', 'open', 14),
   raise: arm('154,278 224,166', 'open', 22),
   wave: arm('226,166 266,22', 'open', 14),
-  high: arm('204,-50 250,-196', 'open', 16),
+  high: arm('240,-10 244,-164', 'open', 4),
   brandish: arm('228,110 270,-30', 'grip', 8, {flip}),
   elevate: arm('186,-92 84,-240', 'cup', -36),
   show: arm('156,244 66,160', 'pinch', -30, {flip}),
@@ -48,7 +50,7 @@ export const POSES = {
   ownShoulder: arm('168,262 116,150', 'rest', -16, {flip}),
   shoulderLoad: arm('206,214 160,84', 'grip', -14),
   point: arm('246,136 388,104', 'point', 78),
-  pointUp: arm('222,60 282,-84', 'point', 22),
+  pointUp: arm('240,104 280,-44', 'open', 26),
   pointDown: arm('182,224 294,314', 'point', 126),
   reach: arm('236,168 376,150', 'open', 78, {across: arm('20,222 -130,232', 'open', -88, {flip})}),
   give: arm('170,238 296,236', 'cup', 84, {across: arm('40,246 -120,268', 'cup', -88, {flip})}),
@@ -95,5 +97,6 @@ function namedPose(text, side, enlarge) {
 export function readPose(wanted, side, {shoulders, enlarge}) {
   const pose = typeof wanted === 'string' ? namedPose(wanted, side, enlarge) : freePose(wanted, side, shoulders);
   const [shoulder, elbow, wrist] = [SHOULDER, pose.elbow, pose.wrist].map(([x, y]) => [x * shoulders, y]);
-  return {...pose, shoulder, elbow, wrist};
+  const hand = pose.hand === 'point' && Math.abs(pose.turn) < UPRIGHT ? 'open' : pose.hand;
+  return {...pose, hand, shoulder, elbow, wrist};
 }
