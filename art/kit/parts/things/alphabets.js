@@ -1,23 +1,17 @@
 // Letters large enough to read, with the origin at the centre. Do not flip them.
-import {join, rod, rods} from '../../../engine/cut.js';
+import {rod, rods} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {BRIGHT, DEEP, FINE, beads, hoop, slab} from '../../shared/ornaments.js';
+import {BRIGHT, DEEP, FINE, beads, slab} from '../../shared/ornaments.js';
 import {eachSide} from '../../shared/scenery.js';
 
-/** Four of Saint Cyril's letters: az, vede, dobro and slovo. */
+/** Four of Saint Cyril's letters: az, buky, yest and sha. */
 export function glagoliticScroll(pen, {glass = 'brown'}) {
   pen
     .glass(slab(-104, -118, 208, 236, 4), 'cream', BRIGHT)
     .feature(rods(['-48,-84 -48,-16', '-76,-40 -76,-58! -20,-58! -20,-40'], 10), shade('ruby'))
-    .feature(
-      join(hoop(24, -66, 17, 8), hoop(70, -66, 17, 8), rod('30,-52 32,-28 47,-18 62,-28 64,-52', 9)),
-      shade('night'),
-    )
-    .feature(
-      join(hoop(-71, 62, 17, 8), hoop(-25, 62, 17, 8), rod('-65,48 -63,24 -48,14 -33,24 -31,48', 9)),
-      shade('night'),
-    )
-    .feature(join(hoop(47, 26, 19, 8), rod('47,42 72,76! 22,76! 47,42', 9)), shade('ruby'));
+    .feature(rods(['22,-82 22,-18! 74,-18! 74,-32', '22,-54 74,-54! 74,-82', '48,-54 48,-82'], 10), shade('night'))
+    .feature(rods(['-72,22 -44,16 -22,46 -44,76 -72,70', '-68,46 -22,46', '-52,35 -52,57'], 10), shade('night'))
+    .feature(rods(['20,18 20,76! 76,76! 76,18', '48,18 48,76'], 10), shade('ruby'));
   for (const y of [-120, 120]) {
     eachSide(pen, side => beads(side, [[122, y]], 14, glass));
     pen.glass(slab(-114, y - 17, 228, 34, 12), 'cream', DEEP);

@@ -31,14 +31,12 @@ export function vegetableBasket(pen, {glass = 'brown'}) {
   basket(pen, {glass, holds: 'nothing'});
 }
 
-/** Gripped by the shaft, blade uppermost. */
+/** Gripped by the shaft, with its blade to the soil. */
 export function gardenHoe(pen, {glass = 'tan'}) {
-  pen.glass(rod('0,-300 0,420', 22), glass, paned(...levels([-140, 160])));
-  pen.glass('0,-292! 70,-292 130,-262 168,-214! 104,-168! 74,-232 40,-262 0,-266!', 'steel', {
-    ...BRIGHT,
-    cuts: ['164,-238 84,-180'],
-    vary: 0,
-    tone: x => (x > 110 ? 1 : 0.1),
-  });
-  pen.glass(slab(-18, -304, 36, 52), 'steel', DEEP);
+  pen.glass(rod('0,-300 0,110', 22), glass, paned(...levels([-160])));
+  pen.glass(rod('0,110 -2,138 -22,146 -36,164', 14), 'steel', DEEP);
+  pen.glass(slab(-15, 84, 30, 40), 'steel', DEEP);
+  pen
+    .at(-36, 162, {turn: 10})
+    .glass(symmetric('0,0 50,0! 60,62! 0,62'), 'steel', {...paned('-70,46 70,46'), tone: (x, y) => y / 60});
 }

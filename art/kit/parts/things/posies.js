@@ -5,18 +5,18 @@ import {along, bothSides, oval, polar, range, symmetric} from '../../../engine/s
 import {FINE, paned, points} from '../../shared/ornaments.js';
 import {inTurn} from '../../shared/scenery.js';
 import {daisy, leaf, rose} from '../nature/plants.js';
-import {loaf} from './food.js';
+import {crossScoredLoaf} from './comforts.js';
 
 /** A skirt or apron held up by its corners, with bread among roses or `daisies`. The origin is the middle of the hem. */
 export function gatheredFlowers(pen, {glass = 'white', trim = 'gold', blooms = ['ruby', 'rose'], daisies = false}) {
   pen.glass(oval(0, -6, 136, 40), glass, {lead: 5, tone: -0.9});
-  [-74, -48, -16, 72].forEach(turn => leaf(pen.at(...polar(0, -4, 84, turn), {turn}), {glass: 'lime'}));
-  loaf(pen.at(66, -78, {scale: 0.74, turn: -48}), {});
-  points('-62,-70 4,-72 -92,-14 92,-14 -32,-2 34,-2').forEach(([x, y], i) => {
+  [-72, -22, 22, 72].forEach(turn => leaf(pen.at(...polar(0, -4, 84, turn), {turn}), {glass: 'lime'}));
+  points('-62,-68 0,-80 62,-68 -92,-14 92,-14').forEach(([x, y], i) => {
     const bloom = {glass: inTurn(blooms, i)};
     if (daisies) daisy(pen.at(x, y, {scale: 1.4, turn: i * 17}), bloom);
     else rose(pen.at(x, y, {scale: 0.95, turn: i * 31}), bloom);
   });
+  crossScoredLoaf(pen.at(0, -6), {glass: 'tan'});
   pen.glass(
     symmetric('0,40 80,24 140,-14! 128,70 70,128 0,140'),
     glass,

@@ -1,7 +1,7 @@
 // The tools of workshop and field.
 import {join, minus, rod, rods, within} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {bothSides, box, curve, oval, range, symmetric} from '../../../engine/shapes.js';
+import {bothSides, box, curve, range, symmetric} from '../../../engine/shapes.js';
 import {BRIGHT, DEEP, FINE, beads, hoop, paned, points, slab} from '../../shared/ornaments.js';
 import {fish} from '../animals/water.js';
 
@@ -104,13 +104,6 @@ export function woodenLadder(pen, {glass = 'tan', rungs = 5}) {
   const reach = rungs * 30;
   range(rungs).forEach(i => pen.glass(box(-46, i * 60 - reach + 21, 92, 18), glass, DEEP));
   [-48, 48].forEach(x => pen.glass(rod(`${x},${-reach} ${x},${reach}`, 20), glass, BRIGHT));
-}
-
-export function needleAndThread(pen, {glass = 'ruby'}) {
-  pen.glass(box(-74, -46, 84, 104), glass, BRIGHT).lines(range(7).map(i => `-74,${i * 14 - 32} 10,${i * 14 - 40}`));
-  [-54, 62].forEach(y => pen.glass(rod(`-80,${y} 16,${y}`, 20), 'tan', BRIGHT));
-  pen.glass(minus('62,96! 75,-80 86,-110 94,-78', oval(84, -84, 4, 14)), 'steel', FINE);
-  pen.glass(rod('10,10 40,-6 46,-66 84,-84 118,-56 114,-10', 8), glass, {lead: 3});
 }
 
 export function shuttle(pen, {glass = 'blue'}) {

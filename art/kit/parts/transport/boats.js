@@ -96,17 +96,31 @@ export function barkCanoe(pen, {glass = 'tan', trim = 'ruby'}) {
   oar(pen.at(40, -26, {turn: -28}));
 }
 
+/** Hides stitched over a wooden frame, with the bow raised for the open sea. */
 export function coracle(pen, {glass = 'brown', rim = 'tan'}) {
-  oar(pen.at(84, -160, {turn: 208}));
-  pen.glass(symmetric('0,-84 124,-90! 100,-26 40,-2 0,0'), glass, {
-    cuts: ['-130,-56 0,-40 130,-56', ...spaced(5, 44).map(x => `${x},-94 ${x * 0.9},-40 ${x * 0.6},4`)],
-    tone: 0.3,
-    vary: 0.5,
-  });
-  pen.glass(rod('-122,-92 0,-82 122,-92', 22), rim, {lead: 5}).lines(
-    spaced(14, 18).map(x => `${x - 6},-70 ${x + 6},-104`),
-    3,
+  const gunwale = '-290,-160 -170,-122 0,-114 180,-132 310,-206';
+  const seams = spaced(5, 104).map(x => `${x * 1.08},-170 ${x},-60 ${x * 0.86},6`);
+  pen
+    .glass('-290,-160! -170,-122 0,-114 180,-132 310,-206! 256,-70 150,-6 0,0 -170,-8 -254,-64', glass, {
+      cuts: seams,
+      tone: 0.3,
+      vary: 0.5,
+    })
+    .lines(
+      seams.flatMap(seam => along(seam, 20)).map(([x, y]) => `${x - 13},${y} ${x + 13},${y}`),
+      5,
+      shade(rim, 1),
+    );
+  pen.glass(rod(gunwale, 26), rim, {lead: 5}).lines(
+    along(gunwale, 26).map(([x, y]) => `${x - 6},${y + 16} ${x + 6},${y - 16}`),
+    4,
   );
+}
+
+/** The origin is the foot of the mast. */
+export function crossSail(pen, {glass = 'white', cross = 'ruby'}) {
+  pen.glass(rod('0,0 0,-560', 18), 'brown', {lead: 5});
+  squareSail(pen.at(0, -520, {scale: 1.4}), glass).wash(rods(['10,24 12,92', '-16,50 40,50'], 14), shade(cross));
 }
 
 /** The house on Noah's ark; lay it behind `hull`. */
