@@ -22,13 +22,19 @@ export const arrange = StyleSheet.create({
     maxWidth: widths.column + 2 * space.xxl,
     width: '100%',
   },
-  /** Covers its parent and takes no taps. Images need the explicit size. */
+  /**
+   * Covers its parent and takes no taps. Yoga takes percentages from the room
+   * offered to the parent, less its padding, so the edges are pinned instead.
+   * `auto` overrides an image's own size.
+   */
   backdrop: {
-    height: '100%',
+    bottom: 0,
+    height: 'auto',
     left: 0,
     pointerEvents: 'none',
     position: 'absolute',
+    right: 0,
     top: 0,
-    width: '100%',
+    width: 'auto',
   },
 });

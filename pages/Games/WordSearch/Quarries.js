@@ -1,4 +1,5 @@
 import {memo} from 'react';
+import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {pointOf} from '../../../logic/games/letterGrid';
 import {range} from '../../../logic/lists';
@@ -17,17 +18,19 @@ function Quarries({side}) {
     squares[ring % TINTS.length] += `M${x} ${y}h1v1h-1z`;
   });
   return (
-    <Svg aria-hidden style={arrange.backdrop} viewBox={`0 0 ${side} ${side}`}>
-      {squares.map((d, index) => (
-        <Path
-          d={d}
-          fill={palette[TINTS[index]]}
-          key={index}
-          stroke={palette.ledge}
-          strokeWidth={0.03}
-        />
-      ))}
-    </Svg>
+    <View aria-hidden style={arrange.backdrop}>
+      <Svg height="100%" viewBox={`0 0 ${side} ${side}`} width="100%">
+        {squares.map((d, index) => (
+          <Path
+            d={d}
+            fill={palette[TINTS[index]]}
+            key={index}
+            stroke={palette.ledge}
+            strokeWidth={0.03}
+          />
+        ))}
+      </Svg>
+    </View>
   );
 }
 
