@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Tappable from '../../../components/buttons/Tappable';
 import Backdrop from '../../../components/pictures/Backdrop';
 import Drawing from '../../../components/pictures/Drawing';
@@ -37,7 +37,9 @@ export default function Bead({
   return (
     <>
       {isHere && (
-        <Drawing name="glow" style={[styles.glow, around(size * 2.6)]} />
+        <View style={[styles.glow, around(size * 2.6)]}>
+          <Backdrop name="glow" />
+        </View>
       )}
       <Tappable
         label={t(`walk.bead.${state}`, {
@@ -74,5 +76,6 @@ const styles = StyleSheet.create({
   },
   ahead: {backgroundColor: palette.nave, borderWidth: 3},
   faint: {opacity: 0.85},
+  // Android honours pointerEvents on a View, but not on an Image.
   glow: {pointerEvents: 'none', position: 'absolute'},
 });
