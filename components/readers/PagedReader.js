@@ -56,10 +56,10 @@ export default function PagedReader({
       'worklet';
       shift.set(translationX / 3);
     },
-    onDeactivate: ({translationX}) => {
+    onDeactivate: ({translationX, canceled}) => {
       'worklet';
       shift.set(withTiming(0));
-      if (Math.abs(translationX) > TURNING_SWIPE) {
+      if (!canceled && Math.abs(translationX) > TURNING_SWIPE) {
         scheduleOnRN(turn, -Math.sign(translationX));
       }
     },
