@@ -1,9 +1,14 @@
 import {useEffect, useEffectEvent} from 'react';
 import {BackHandler, Platform} from 'react-native';
+import {useIsCovered} from './Covered';
 
-/** Takes over Android's Back while mounted. The latest to mount goes first. */
+/** Takes over Android's Back while mounted and uncovered. The latest to mount goes first. */
 export function useAndroidBack(onBack) {
+  const isCovered = useIsCovered();
   const swallow = useEffectEvent(() => {
+    if (isCovered) {
+      return false;
+    }
     onBack?.();
     return true;
   });

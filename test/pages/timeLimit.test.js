@@ -89,7 +89,7 @@ test('a break ends after ten seconds, and time-up wins over the next', async () 
   expect([seek('break'), see('timeUp').props.testID]).toEqual([null, 'timeUp']);
 });
 
-test('Android’s Back neither lifts an overlay nor moves the page beneath', async () => {
+function androidBack() {
   const listeners = new Set();
   jest.replaceProperty(Platform, 'OS', 'android');
   jest
@@ -98,8 +98,25 @@ test('Android’s Back neither lifts an overlay nor moves the page beneath', asy
       listeners.add(listener);
       return {remove: () => listeners.delete(listener)};
     });
-  const pressBack = () =>
+  return () =>
     act(async () => [...listeners].reverse().some(listener => listener()));
+}
+
+test('Android’s Back cannot reach a popup that opened beneath a break', async () => {
+  const pressBack = androidBack();
+  const phone = await launchWithPin({breakEveryMin: 10});
+  await enterParentZone();
+  await phone.wait(10 * MINUTE_MS);
+  await phone.leaveFor(1000);
+  await pressBack();
+  await phone.wait(10000);
+  await tap('break.dismiss');
+  expect(see('pinPad.prompt')).toBeOnTheScreen();
+  expect(seek('today.saint')).toBeNull();
+});
+
+test('Android’s Back neither lifts an overlay nor moves the page beneath', async () => {
+  const pressBack = androidBack();
   const phone = await launchWithPin({breakEveryMin: 10, dailyLimitMin: 15});
   await tap('today.saint');
 
