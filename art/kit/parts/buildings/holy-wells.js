@@ -9,7 +9,7 @@ export function starPool(pen, {glass = 'blue', stone = 'cream'}) {
   const level = drop => pen.bent(([x, y]) => [x, y * 0.62 + drop]);
   const water = star(0, 0, 150, 92, 8);
   const kerb = grow(water, 24);
-  level(22).glass(kerb, 'tan', DEEP);
+  for (const course of [88, 66, 44, 22]) level(course).glass(kerb, 'tan', DEEP);
   level(0).glass(kerb, stone, paned(...spokes(0, 0, 0, 200, 8, 0.5)));
   level(0)
     .glass(water, glass, {lead: 5, tone: 0.6})

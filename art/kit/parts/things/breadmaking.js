@@ -30,3 +30,10 @@ export function tornHalfLoaf(pen, {glass = 'tan'}) {
     .glass('44,-62! 62,-44! 56,-28! 72,-10! 60,8! 68,28! 44,56! 26,28 22,-6 28,-38', 'cream', FINE)
     .dots(points('42,-34 50,-10 36,4 48,26'), 4, shade('tan'));
 }
+
+export function breadRoll(pen, {glass = 'tan'}) {
+  pen
+    .glass(oval(0, 10, 78, 52), glass, DEEP)
+    .lines(['-30,-4 30,40', '30,-4 -30,40'], 11, shade('brown'), 1)
+    .dots(points('-54,4 -46,26 54,4 46,26 0,48'), 4, shade('cream'));
+}

@@ -59,6 +59,7 @@ export function gatheringBasket(pen, {glass = 'brown'}) {
 
 /** Five loaves and two fish on a tray, set out so that they can be counted. */
 export function boysLunch(pen) {
+  pen.glass(symmetric('0,-150 104,-124 140,-26! 0,-20'), 'brown', paned(...spokes(0, 0, 0, 190, 24)));
   for (const [x, y] of points('-44,-152 44,-152 -86,-104 0,-104 86,-104'))
     loaf(
       pen.at(x, y).bent(([u, v]) => [u * 0.45, v * 0.6]),

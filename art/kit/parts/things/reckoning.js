@@ -21,11 +21,11 @@ export function crossingCalendar(pen, {glass = 'brown'}) {
   });
 }
 
-/** The round world, with people standing on every side of it. */
+/** The round world, with people standing hand in hand on it. */
 export function peopledGlobe(pen, {glass = ['ruby', 'gold', 'rose', 'orange']}) {
-  const skins = ['skinFair', 'skinHoney', 'skinBrown', 'skinCopper'];
+  const skins = ['skinFair', 'skinBrown', 'skinHoney', 'skinCopper'];
   glass.forEach((tunic, i) => {
-    const person = pen.at(0, 0, {turn: (i * 360) / glass.length}).at(0, -90);
+    const person = pen.at(0, 0, {turn: (i - (glass.length - 1) / 2) * 27}).at(0, -90);
     const skin = skins[i % skins.length];
     person.glass(rods(['-9,-24 -10,0', '9,-24 10,0', '-8,-44 -30,-58', '8,-44 30,-58'], 12), skin, {lead: 3});
     person.glass(points('-12,-54 12,-54 21,-16 -21,-16'), tunic, {lead: 3.5, tone: 0.4});

@@ -106,12 +106,6 @@ export function woodenLadder(pen, {glass = 'tan', rungs = 5}) {
   [-48, 48].forEach(x => pen.glass(rod(`${x},${-reach} ${x},${reach}`, 20), glass, BRIGHT));
 }
 
-export function shuttle(pen, {glass = 'blue'}) {
-  pen.glass(rod('0,0 24,50 70,56 100,84', 8), glass, {lead: 3});
-  pen.glass('-136,0! -60,-30 60,-30 136,0! 60,30 -60,30', 'tan', paned('-96,-30 -96,30', '96,-30 96,30'));
-  pen.glass(rod('-48,0 48,0', 36), glass, FINE).lines(range(8).map(i => `${i * 14 - 52},-18 ${i * 14 - 46},18`));
-}
-
 export function scissors(pen) {
   for (const flip of [false, true]) {
     const half = pen.at(0, 0, {flip, turn: 22});

@@ -1,8 +1,8 @@
 // Money, gifts and precious things.
-import {join, rod, rods, within} from '../../../engine/cut.js';
+import {join, rods, within} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {along, bothSides, box, oval, star, symmetric} from '../../../engine/shapes.js';
-import {BRIGHT, DEEP, FINE, hoop, paned, points, slab} from '../../shared/ornaments.js';
+import {BRIGHT, FINE, hoop, paned, points, slab} from '../../shared/ornaments.js';
 import {sack} from './household.js';
 import {scallopShell} from './travel.js';
 
@@ -35,16 +35,4 @@ export function pearl(pen, {glass = 'rose'}) {
   scallopShell(pen.at(0, -26, {scale: 0.9}), {glass});
   pen.glass(symmetric('0,20 108,16! 70,62 0,76'), glass, paned(...bothSides(['20,16 16,80', '64,16 46,76'])));
   pen.glass(oval(0, 0, 44), 'white', BRIGHT).lines(['32,-10 20,22 -12,32'], 10, shade('sky', 0.7));
-}
-
-export function clothBolt(pen, {glass = 'violet'}) {
-  pen
-    .glass(
-      '-84,-30! 80,-30! 84,40 96,104! 40,96 -20,112 -76,102! -86,40',
-      glass,
-      paned('-30,-30 -30,50 -20,120', '30,-30 30,50 42,120'),
-    )
-    .dots(along('-74,86 -20,96 40,80 90,88', 16), 4, shade('gold'));
-  pen.glass(rod('-74,-40 74,-40', 60), glass, BRIGHT);
-  pen.glass(oval(84, -40, 22, 30), glass, DEEP).lines(['84,-40 92,-34 84,-22 73,-40 86,-60'], 4, shade('light'));
 }
