@@ -12,8 +12,5 @@ export function parse(text) {
   return {kind, glass, trim, motif};
 }
 
-/** Reads "x,y x,y" as bare points. */
-export const points = text => text.split(' ').map(point => point.split(',').map(Number));
-
 /** An outfit: its usual colours, then garments and sleeves in which $1, $2 and $3 stand for those colours. */
 export const outfit = (colours, wears, sleeves, extras) => ({colours, wears, sleeves, ...extras});

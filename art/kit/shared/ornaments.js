@@ -9,8 +9,6 @@ export const DEEP = {lead: 5.5, tone: -0.4};
 export const FLARED_CROSS = symmetric('0,-44 11,-44! 6,-6! 40,-11! 40,11! 6,6! 11,44! 0,44');
 export const HEART = symmetric('0,-44 40,-76 84,-42 62,30 0,88');
 
-/** Reads "x,y x,y" as separate points, or as a straight-sided outline. */
-export const points = text => text.split(' ').map(pair => pair.split(',').map(Number));
 export const paned = (...cuts) => ({lead: 5.5, tone: 0.3, vary: 0.45, cuts});
 export const slab = (x, y, w, h, radius = 8) =>
   grow(box(x + radius, y + radius, w - 2 * radius, h - 2 * radius), radius);

@@ -1,6 +1,7 @@
 // The walls, floors and windows that rooms are built from.
 import {box, range} from '../../engine/shapes.js';
-import {WHOLE_WINDOW, archway, brickwork, corners, inTurn, portal} from './scenery.js';
+import {points} from './points.js';
+import {WHOLE_WINDOW, archway, brickwork, inTurn, portal} from './scenery.js';
 
 /** Lays a wall and a chequered floor, and returns a pen whose origin is the top middle of the window. */
 export function roomShell(pen, wall, floor, course = 76) {
@@ -19,7 +20,7 @@ export function roomShell(pen, wall, floor, course = 76) {
 export function leadedWindow(pen, glass, surround, pointed = false) {
   portal(pen, 0, 0, 90, 220, {surround, pointed});
   const lattice = range(7).flatMap(i =>
-    [1, -1].map(side => corners(`${-50 * side},${60 - i * 56} ${50 * side},${-52 - i * 56}`)),
+    [1, -1].map(side => points(`${-50 * side},${60 - i * 56} ${50 * side},${-52 - i * 56}`)),
   );
   pen.glass(archway(0, 0, 90, 220, pointed), (x, y) => inTurn([glass].flat(), Math.round(y / 28)), {
     cuts: lattice,

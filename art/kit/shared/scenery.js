@@ -1,16 +1,15 @@
 // Cuts and pieces of building shared by landscapes, buildings, rooms and vehicles.
 import {grow, rod, rods} from '../../engine/cut.js';
 import {box, curve, mirror, oval, range, spokes, symmetric} from '../../engine/shapes.js';
+import {points} from './points.js';
 
 export const WHOLE_WINDOW = box(0, 0, 800, 1000);
 
-/** Straight edges through "x,y x,y". */
-export const corners = text => text.split(' ').map(point => point.split(',').map(Number));
-export const twinCorners = half => [...corners(half), ...mirror(corners(half)).reverse()];
+export const twinCorners = half => [...points(half), ...mirror(points(half)).reverse()];
 export const spaced = (count, gap, middle = 0) => range(count).map(i => middle + (i - (count - 1) / 2) * gap);
 export const eachSide = (pen, draw) => [false, true].forEach(flip => draw(pen.at(0, 0, {flip}), flip));
-export const levels = heights => heights.map(y => corners(`-900,${y} 900,${y}`));
-export const uprights = places => places.map(x => corners(`${x},-1100 ${x},1100`));
+export const levels = heights => heights.map(y => points(`-900,${y} 900,${y}`));
+export const uprights = places => places.map(x => points(`${x},-1100 ${x},1100`));
 export const inTurn = (list, i) => list[((i % list.length) + list.length) % list.length];
 
 /** Points over the window, every other row shifted by half a step. */
@@ -23,7 +22,7 @@ export const brickwork = (x, y, width, height, course) =>
   range(Math.ceil(height / course)).flatMap(row => {
     const top = y + row * course;
     const joints = range(Math.ceil(width / course / 1.7)).map(i => x + (i + (row % 2 ? 0.5 : 1)) * course * 1.7);
-    return [...levels([top]), ...joints.map(u => corners(`${u},${top} ${u},${top + course}`))];
+    return [...levels([top]), ...joints.map(u => points(`${u},${top} ${u},${top + course}`))];
   });
 
 export const archway = (x, y, width, height, pointed = false) => {
@@ -79,7 +78,7 @@ export function pitchedRoof(pen, x, y, width, height, glass, ridge = 0) {
 }
 
 export function gableEnd(pen, x, y, width, height, glass, roof) {
-  const slopes = corners(`${x - width / 2},${y} ${x},${y - height} ${x + width / 2},${y}`);
+  const slopes = points(`${x - width / 2},${y} ${x},${y - height} ${x + width / 2},${y}`);
   pen.glass(slopes, glass, {lead: 5, tone: 0.4});
   pen.glass(rod(slopes, 13), roof, {lead: 5, tone: 0.2});
 }
@@ -131,7 +130,7 @@ export function battlements(pen, x, y, width, glass) {
   const size = width / (teeth * 1.7 - 0.7);
   const edge = range(teeth).flatMap(i => {
     const left = i * size * 1.7 - width / 2;
-    return corners(`${left},-18 ${left},-36 ${left + size},-36 ${left + size},-18`);
+    return points(`${left},-18 ${left},-36 ${left + size},-36 ${left + size},-18`);
   });
   pen.at(x, y).glass([...edge, [width / 2 - 4, 2], [4 - width / 2, 2]], glass, {lead: 5, tone: 0.6});
 }
@@ -140,3 +139,6 @@ export function streamer(pen, x, y, glass) {
   pen.at(x, y).glass('0,-52! 22,-50 52,-38! 24,-28 0,-24!', glass, {lead: 4, tone: 0.4});
   pen.at(x, y).glass(rod('0,0 0,-54', 4), 'brown', {lead: 3});
 }
+
+export const ripples = centres =>
+  centres.map(([x, y]) => `${x - 30},${y} ${x - 12},${y + 5} ${x},${y - 4}! ${x + 12},${y + 5} ${x + 30},${y}`);

@@ -1,9 +1,10 @@
 // Birds, facing right. All but `bird` and `dove` stand on the origin.
-import {join, rod, rods, soften} from '../../../engine/cut.js';
+import {join, rod, rods, scallop, soften} from '../../../engine/cut.js';
 import {LEAD, shade} from '../../../engine/palette.js';
 import {oval, petal, range, symmetric, taper} from '../../../engine/shapes.js';
 import {birdLegs, eyes, ringedEyes} from '../../shared/creatures.js';
-import {BRIGHT, DEEP, FINE, paned, points} from '../../shared/ornaments.js';
+import {BRIGHT, DEEP, FINE, paned} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
 
 export function bird(pen, {glass = 'sky', breast = 'orange'}) {
   [-4, 10].forEach(x => pen.glass(rod(`${x},26 ${x + 2},44`, 6), 'gold', {lead: 3}));
@@ -66,10 +67,6 @@ export function raven(pen, {carries}) {
     pen.glass(oval(112, -114, 28, 19), 'tan', FINE).lines(['98,-124 104,-108', '114,-127 120,-110'], 4);
 }
 
-export function blackbird(pen) {
-  darkBird(pen.at(0, 0, {scale: 0.7}), 'gold');
-}
-
 export function eagle(pen, {glass = 'brown'}) {
   for (const flip of [false, true]) {
     const side = pen.at(0, 0, {flip});
@@ -113,32 +110,6 @@ export function goose(pen, {glass = 'white'}) {
     [[63, -213]],
   );
   foldedWing(pen.at(-6, -88, {turn: 10}), glass);
-}
-
-export function swan(pen, {glass = 'white'}) {
-  pen.glass('96,-186! 130,-152! 86,-162!', 'orange', FINE);
-  eyes(
-    pen.glass(
-      soften(
-        join(
-          '-124,-84! -50,-66 40,-72 90,-42 60,0! -70,0!',
-          taper('64,-40 62,-96 36,-156 52,-192 82,-184', 44, 25),
-          oval(80, -180, 23, 20),
-        ),
-        8,
-      ),
-      glass,
-      BRIGHT,
-    ),
-    [[84, -184]],
-    4.5,
-  );
-  range(4).forEach(i =>
-    pen.glass(petal(`36,-34 ${-14 - i * 6},${-84 + i * 18} ${-56 - i * 14},${-140 + i * 28}`, 40), glass, {
-      lead: 4.5,
-      tone: i * 0.4 - 0.6,
-    }),
-  );
 }
 
 function fowl(pen, glass, hackle, comb) {
@@ -199,4 +170,51 @@ export function quail(pen, {glass = 'tan'}) {
     4.5,
   ).dots(points('46,-70 36,-54 48,-54 28,-38 10,-30'), 3.5);
   foldedWing(pen.at(-10, -62, {scale: 0.74}), 'brown');
+}
+
+export function curiousOstrich(pen, {glass = 'black', plumes = 'white'}) {
+  for (const x of [-26, 30]) {
+    const shank = taper(`${x},-220 ${x - 14},-120! ${x},-12`, 34, 14);
+    pen.glass(join(shank, oval(x - 14, -120, 17), rod(`${x},-9 ${x + 36},-8`, 17)), 'rose', {lead: 5, tone: 0.9});
+  }
+  for (const feather of [
+    '-70,-280 -112,-316 -112,-374',
+    '-70,-270 -124,-290 -150,-336',
+    '-70,-260 -120,-256 -158,-282',
+  ])
+    pen.glass(petal(feather, 42), plumes, FINE).lines([feather], 2.5, shade('steel', -0.5));
+  pen.glass(scallop(oval(0, -262, 88, 62), 17), glass, paned('20,-350 44,-260 24,-170', '-110,-240 -40,-212 40,-226'));
+  for (const y of [-228, -252, -278]) pen.glass(petal(`26,-278 -24,${y - 4} -84,${y}`, 34), plumes, FINE);
+  pen.glass('74,-552! 116,-544 136,-528! 114,-514 74,-510!', 'orange', BRIGHT).features(['88,-528 130,-528'], 3);
+  const head = pen.glass(join(taper('58,-310 64,-380 44,-460 48,-530', 46, 32), oval(54, -540, 44, 38)), 'rose', {
+    lead: 5.5,
+    tone: 1,
+  });
+  ringedEyes(head, [[60, -546]], 10)
+    .features(['50,-560 42,-570', '60,-562 58,-574', '69,-560 74,-570'], 3)
+    .lines(['40,-470 44,-454', '52,-428 56,-412', '62,-388 64,-372'], 3, shade('rose', -1));
+  pen.glass(scallop(oval(58, -322, 26, 8), 12), plumes, FINE);
+}
+
+export function fluffyChick(pen, {glass = 'gold'}) {
+  pen.glass(rods(['-12,-26 -12,-4! 2,-4', '14,-26 14,-4! 28,-4'], 8), 'orange', {lead: 3});
+  pen.glass(points('46,-104 72,-92 46,-82'), 'orange', FINE);
+  const down = join(oval(0, -50, 44, 34), oval(22, -94, 30), petal('-20,-44 -44,-58 -58,-80', 28));
+  pen
+    .glass(soften(down, 8), glass, {lead: 5, tone: 0.9})
+    .feature(oval(32, -99, 5.5), LEAD)
+    .dots([[34, -101]], 1.8, shade('white', 1));
+  pen.glass('14,-58 -6,-64 -28,-60! -14,-38 8,-40', glass, {lead: 3.5, tone: -0.1});
+}
+
+/** A drake afloat; the origin is on the waterline. */
+export function eiderDuck(pen) {
+  pen.glass('-108,-66! -60,-54 40,-50! 50,0! -56,0! -88,-26', 'black', BRIGHT);
+  pen.glass('78,-124! 128,-88! 76,-88!', 'gold', FINE);
+  const front = pen
+    .glass('-76,-56! -30,-76 20,-70! 18,-112 50,-140 82,-122 82,-92 68,-76! 82,-38 60,0! 14,0! -6,-30', 'white', BRIGHT)
+    .wash(oval(24, -96, 20, 20), shade('lime', 0.6))
+    .wash('10,-116! 30,-150! 100,-150! 90,-104! 56,-104', shade('black', -0.6))
+    .lines(['-50,-56 -16,-56 14,-44', '-24,-44 0,-38 16,-28'], 3, shade('steel', -0.5));
+  ringedEyes(front, [[62, -114]], 5);
 }

@@ -1,9 +1,10 @@
-// Insects and the spider, with the origin at the centre.
-import {join, rod, rods} from '../../../engine/cut.js';
+// Insects, their hive and a worm.
+import {join, rod, rods, scallop} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {bothSides, oval, petal, polar, range, spokes, symmetric, taper} from '../../../engine/shapes.js';
+import {along, bothSides, oval, petal, range, symmetric} from '../../../engine/shapes.js';
 import {eyes, ringedEyes} from '../../shared/creatures.js';
-import {BRIGHT, FINE, paned, points} from '../../shared/ornaments.js';
+import {BRIGHT, FINE, paned} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
 
 export function bee(pen) {
   ['0,-14 -22,-44 -34,-76', '6,-14 14,-46 18,-78'].forEach(line =>
@@ -43,30 +44,35 @@ export function butterfly(pen, {glass = 'orange', lower = 'gold'}) {
   pen.glass(join(oval(0, 8, 9, 42), oval(0, -38, 12)), 'black', FINE);
 }
 
-export function locust(pen, {glass = 'lime'}) {
-  pen.glass(
-    rods(['36,10 50,32! 62,48', '16,10 18,32! 28,48', '66,-28 78,-62 106,-76', '60,-28 58,-66 76,-88'], 6),
-    glass,
-    {lead: 3},
-  );
-  pen.glass('-96,4! -20,-20 50,-22 50,14 -30,22', glass, paned('26,-30 26,30'));
-  pen.glass(petal('34,-16 -30,-18 -104,-14', 26), 'tan', FINE);
-  pen.glass(join(taper('2,8 -48,-56', 26, 11), rod('-48,-56 -68,46! -50,48', 8)), 'green', FINE);
-  eyes(pen.glass(oval(64, -8, 22, 27), glass, FINE), [[69, -15]], 7).lines(['64,7 72,9 80,4']);
+/** Stands on the origin, carrying a piece of leaf. */
+export function leafcutterAnt(pen, {glass = 'ginger', leaf = 'lime'}) {
+  const legs = ['-8,-36 -30,-24! -42,0', '0,-36 4,-18! -4,0', '8,-36 30,-22! 38,0'];
+  pen.glass(rods([...legs, '52,-64 70,-84! 88,-80'], 4), 'umber', {lead: 2.5});
+  pen
+    .glass(petal('46,-62 12,-108 -44,-140', 66), leaf, paned('50,-58 12,-108 -48,-142'))
+    .lines(['24,-94 -8,-86', '24,-94 28,-126', '-2,-118 -28,-108', '-2,-118 -2,-142']);
+  pen.glass(oval(-44, -44, 30, 21), glass, FINE).lines(['-54,-62 -58,-44 -54,-26', '-38,-64 -42,-44 -38,-24']);
+  pen.glass(oval(0, -42, 18, 13), glass, FINE);
+  ringedEyes(pen.glass(oval(38, -50, 22, 20), glass, FINE), [[44, -54]], 5).lines(['40,-40 48,-38 56,-43']);
 }
 
-export function spider(pen, {glass = 'violet'}) {
-  pen.glass(
-    rods(bothSides(['10,-14 40,-52! 60,-40', '10,-6 54,-26! 74,-6', '10,2 54,4! 70,30', '10,10 40,28! 48,54']), 7),
-    glass,
-    {lead: 3},
+export function housefly(pen) {
+  pen.glass(rods(bothSides(['6,-8 24,-18! 28,-32', '8,0 34,-2', '6,14 18,34! 16,44']), 3), 'raven', {lead: 2});
+  pen.glass(oval(0, 8, 14, 26), 'raven', FINE);
+  bothSides(['2,-6 20,10 36,34']).forEach(line =>
+    pen.glass(petal(line, 24), 'sky', {lead: 3, tone: 1}).lines([line], 1.6),
   );
-  pen.glass(oval(0, -14, 28, 32), glass, FINE).dots(points('0,-32 -11,-20 11,-20'), 4, shade('light'));
-  ringedEyes(pen.glass(oval(0, 20, 22, 19), glass, FINE), points('-8,16 8,16'), 4).lines(['-8,28 0,32 8,28']);
+  ringedEyes(pen.glass(oval(0, -22, 16, 13), 'raven', FINE), points('-8,-24 8,-24'), 4);
 }
 
-export function spiderWeb(pen, {glass = 'violet'}) {
-  const rounds = [48, 88, 128].map(radius => range(17).map(i => polar(0, 0, i % 2 ? radius * 0.87 : radius, i * 22.5)));
-  pen.glass(rods([...spokes(0, 0, 0, 148, 8), ...rounds], 6), 'white', {lead: 2.5});
-  spider(pen.at(24, 30, {scale: 0.9}), {glass});
+/** Crawls to the right, chewing. */
+export function munchingWorm(pen) {
+  along('-96,20 -64,-4 -30,16 4,4 24,-24', 23).forEach(([x, y], i) =>
+    pen.glass(oval(x, y, 15 + i), 'rose', {lead: 4.5, tone: i % 2 ? 0.6 : -0.2}),
+  );
+  eyes(pen.glass(oval(36, -40, 29), 'rose', BRIGHT), points('28,-48 49,-48'), 5.5).features(
+    ['24,-32 38,-24 52,-32'],
+    4,
+  );
+  pen.glass(scallop(rod('58,-24 76,-18', 10), 6), 'lime', FINE);
 }

@@ -1,9 +1,10 @@
-// Creatures of sea and river, facing right, with the origin at the centre.
+// Creatures of sea and river, facing right. Most have the origin at the centre.
 import {grow, join, minus, rods, within} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {bothSides, oval, petal} from '../../../engine/shapes.js';
+import {along, bothSides, oval, petal} from '../../../engine/shapes.js';
 import {eyes} from '../../shared/creatures.js';
-import {BRIGHT, DEEP, FINE, hoop, paned, points} from '../../shared/ornaments.js';
+import {BRIGHT, DEEP, FINE, hoop, paned} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
 
 /** `carries` may be "ring". */
 export function fish(pen, {glass = 'sky', fins = 'teal', carries}) {
@@ -78,4 +79,43 @@ export function frog(pen, {glass = 'lime'}) {
     ['-38,-26 0,-8 38,-26'],
     5,
   );
+}
+
+/** Rises with its jaws open to the upper right. The origin is the middle of its body. */
+export function gapingFish(pen, {glass = 'teal', fins = 'green'}) {
+  pen
+    .at(-262, -130, {turn: 6})
+    .glass(
+      '-22,30! -56,-24 -76,-124! -30,-96 0,-56! 30,-96 80,-124! 56,-24 22,30!',
+      fins,
+      paned('0,40 0,-70', '-6,40 -36,-40 -54,-120', '6,40 36,-40 56,-120'),
+    );
+  pen.glass('-10,-290! 130,-200 310,-90! 200,70 0,40!', 'wine', {
+    cuts: ['-10,-170 100,-110 170,30', '0,-80 60,-40 90,40'],
+    tone: x => x / 200 - 1,
+    vary: 0,
+  });
+  pen.glass('50,20! 110,-44 190,-54 250,-76 270,-50! 170,50!', 'rose', BRIGHT).lines(['110,-14 170,-32 226,-44'], 5);
+  for (const [x, y] of along('14,-262 44,-170 46,-60', 44)) pen.glass(oval(x + 6, y, 24, 16), 'white', FINE);
+  const body = pen.glass(
+    '-20,-296 26,-266 42,-150 40,-10! 130,4 230,-34 300,-100 326,-74 290,60 170,184 0,226 -160,190 -262,70 -288,-120! -240,-120! -212,-30 -170,-6! -172,-130 -118,-250',
+    glass,
+    {
+      cuts: ['-180,-30 -90,10 -20,110 0,240', '-170,-10 -160,100 -110,230', '-200,-30 -290,50'],
+      tone: 0.4,
+      vary: 0.4,
+      lead: 8,
+    },
+  );
+  for (const [x, y] of points('-124,50 -110,110 -70,90 -66,160 -210,60 -196,116')) {
+    body.lines([`${x - 14},${y - 16} ${x - 12},${y + 10} ${x + 16},${y + 14}`], 6, shade(glass, -1));
+  }
+  body.features(['-106,-140 -82,-172 -44,-178'], 8);
+  pen.glass(
+    '324,-60! 290,60 170,184 0,226! 40,150 150,84 256,24',
+    'cream',
+    paned('320,-30 250,66 150,122 10,200', '300,40 170,152 20,222'),
+  );
+  eyes(pen.glass(oval(-56, -116, 38), 'white', BRIGHT), [[-46, -124]], 22);
+  pen.glass('40,70! 20,150 -70,206! -60,130 -20,70', fins, paned('20,60 -70,206', '30,70 -6,180'));
 }

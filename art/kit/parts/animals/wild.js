@@ -1,26 +1,11 @@
-// Great beasts, the serpent and the dragon, facing right.
-import {join, rod, rods, scallop, soften} from '../../../engine/cut.js';
-import {shade} from '../../../engine/palette.js';
-import {along, bothSides, oval, petal, range, ribbon, star, symmetric, taper} from '../../../engine/shapes.js';
-import {eyes, fourLegged, raisedWing, ringedEyes} from '../../shared/creatures.js';
-import {BRIGHT, DEEP, FINE, hoop, paned, points} from '../../shared/ornaments.js';
-
-export function giraffe(pen, {glass = 'gold'}) {
-  pen.glass(taper('-34,0 -22,-130 -8,-236', 22, 16), 'brown', {lead: 4});
-  [0, 18].forEach(x => pen.glass(rod(`${x + 4},-256 ${x},-288`, 11), 'brown', {lead: 4}));
-  pen.glass(petal('0,-250 -22,-260 -42,-276', 22), glass, {lead: 4.5});
-  const hide = pen.glass(
-    '-34,20! -20,-120 -8,-232 8,-264 38,-260 66,-238 86,-222 80,-202 54,-202 30,-208! 30,-110 44,20!',
-    glass,
-    {lead: 6, tone: 0.3},
-  );
-  range(8).forEach(i =>
-    hide.wash(scallop(oval((i % 2 ? 20 : -4) + i, -4 - i * 27, 6, 5), 8 - i * 0.3), shade('orange', -1), 0.9),
-  );
-  eyes(hide.wash(oval(80, -214, 22), shade('cream')), [[32, -240]], 6)
-    .lines(['54,-216 66,-210 80,-212'], 2.8)
-    .dots([[75, -223]], 2.4);
-}
+// Giraffes, elephants, monkeys and dragons, facing right.
+import {join, rod, scallop} from '../../../engine/cut.js';
+import {LEAD, shade} from '../../../engine/palette.js';
+import {along, oval, petal, star, taper} from '../../../engine/shapes.js';
+import {ears, eyes, fourLegged, ringedEyes} from '../../shared/creatures.js';
+import {BRIGHT, DEEP, FINE, paned, slab} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
+import {spaced} from '../../shared/scenery.js';
 
 export function elephant(pen, {glass = 'grey'}) {
   pen.glass(oval(-44, 56, 78, 80), glass, {tone: -0.2});
@@ -35,102 +20,6 @@ export function elephant(pen, {glass = 'grey'}) {
   pen
     .glass('-4,-42 -44,-66 -84,-40 -80,16 -44,54 -10,24', glass, {lead: 6, tone: 0.2})
     .wash('-20,-30 -46,-48 -70,-30 -66,10 -44,32 -24,12', shade('rose', 0.6), 0.75);
-}
-
-function lionHead(pen, glass) {
-  range(12).forEach(i =>
-    pen
-      .at(0, 0, {turn: i * 30})
-      .glass('-18,-34! -22,-64 4,-88! 22,-62 18,-34!', glass, {lead: 5, tone: i % 2 ? -0.8 : 0}),
-  );
-  [-36, 36].forEach(x => pen.glass(oval(x, -38, 15), 'gold', {lead: 4.5}).dots([[x, -38]], 7, shade('brown')));
-  const head = pen
-    .glass(symmetric('0,-48 34,-38 48,-2 32,38 0,54'), 'gold', {lead: 5, tone: 0.4})
-    .wash(oval(0, 28, 25, 21), shade('cream'));
-  eyes(
-    head,
-    [
-      [-19, -8],
-      [19, -8],
-    ],
-    6,
-  )
-    .wash('-11,11! 11,11! 0,24!')
-    .lines(bothSides(['0,22 7,33 19,29', '10,-20 20,-24 30,-18']), 3);
-}
-
-export function lion(pen, {glass = 'orange'}) {
-  pen.glass(oval(0, 96, 58, 70), 'gold', {tone: -0.4});
-  lionHead(pen, glass);
-}
-
-function lionTail(pen, glass) {
-  pen.glass(rod('0,0 -36,-8 -48,-50 -42,-80', 13), 'gold', FINE);
-  pen.glass(petal('-44,-66 -42,-92 -26,-118', 30), glass, DEEP);
-}
-
-/** `winged` names the glass of an evangelist's wing. */
-export function standingLion(pen, {glass = 'orange', winged}) {
-  lionTail(pen.at(-114, -140), glass);
-  fourLegged(pen, '-126,-126 -92,-170 0,-166 80,-180 114,-130 80,-72 0,-74 -80,-84', 'gold', {
-    hind: -88,
-    fore: 78,
-    height: 106,
-    width: 52,
-  });
-  if (winged) raisedWing(pen.at(10, -140), winged);
-  lionHead(pen.at(96, -178, {scale: 1.1}), glass);
-}
-
-export function lyingLion(pen, {glass = 'orange'}) {
-  lionTail(pen.at(-122, -30), glass);
-  pen.glass('-134,-40 -96,-98 0,-98 80,-110 116,-50 90,-4! -110,-4!', 'gold', {lead: 6});
-  pen
-    .glass(soften(join(oval(-84, -48, 50, 46), rod('-90,-15 -20,-15', 30)), 6), 'gold', BRIGHT)
-    .lines(['-18,-16 -16,0', '-30,-16 -28,0']);
-  [60, 0].forEach(x =>
-    pen.at(x, 0).glass(rod('40,-18 112,-17', 34), 'gold', BRIGHT).lines(['114,-18 116,0', '102,-18 104,0']),
-  );
-  lionHead(pen.at(80, -118, {scale: 1.05, turn: 5}), glass);
-}
-
-export function jaguar(pen, {glass = 'gold'}) {
-  const tail = '-104,-124 -150,-110 -176,-134 -170,-170';
-  pen.glass(rod(tail, 18), glass, FINE).dots(along(tail, 22), 5);
-  const coat = fourLegged(pen, '-116,-108 -84,-146 0,-140 76,-152 106,-112 76,-62 0,-64 -76,-72', glass, {
-    hind: -82,
-    fore: 72,
-    height: 92,
-    width: 46,
-  });
-  [...along('-100,-124 70,-124', 32), ...along('-108,-92 96,-88', 34), ...points('-88,-48 74,-46')].forEach(([x, y]) =>
-    coat.wash(hoop(x, y, 10, 5)),
-  );
-  const head = pen.at(104, -146);
-  [-36, 36].forEach(x => head.glass(oval(x, -36, 16), glass, FINE).dots([[x, -36]], 7));
-  eyes(
-    head.glass(oval(0, 0, 50, 45), glass, BRIGHT).wash(oval(0, 24, 26, 20), shade('cream')),
-    points('-19,-8 19,-8'),
-    6.5,
-  )
-    .wash(points('-10,9 10,9 0,21'))
-    .lines(bothSides(['0,20 7,30 18,26']))
-    .dots(points('-12,-30 12,-30 0,-22 -38,6 38,6'), 4);
-}
-
-export function serpent(pen, {glass = 'green'}) {
-  const spine = '-150,-40 -110,-20 -70,-70 -30,-66 0,-22 60,-26 72,-84 40,-140 62,-186';
-  pen.glass(rods(['116,-184 144,-180 156,-190', '144,-180 154,-168'], 6), 'ruby', {lead: 3});
-  pen
-    .glass(
-      ribbon(spine, t => 6 + 34 * Math.min(1, t * 2.6)),
-      glass,
-      paned('-50,-110 -50,-40', '30,-50 30,10', '30,-90 110,-100'),
-    )
-    .dots(along(spine, 26), 7, shade('gold'));
-  ringedEyes(pen.glass('40,-190 68,-216 106,-206 124,-184 100,-166 58,-164', glass, BRIGHT), [[86, -196]]).features([
-    '82,-178 100,-176 120,-183',
-  ]);
 }
 
 export function dragon(pen, {glass = 'green', wing = 'orange'}) {
@@ -154,4 +43,74 @@ export function dragon(pen, {glass = 'green', wing = 'orange'}) {
     wing,
     paned('-20,-228 -78,-128', '-20,-228 -30,-98'),
   );
+}
+
+export function standingGiraffe(pen, {glass = 'gold'}) {
+  pen.glass(join(rod('-78,-180 -98,-150 -98,-116', 8), petal('-98,-126 -100,-106 -96,-82', 18)), 'brown', FINE);
+  pen.glass(rod('24,-226 58,-320 80,-410', 20), 'brown', FINE);
+  [92, 110].forEach(x => pen.glass(rod(`${x + 4},-430 ${x},-464`, 11), 'brown', FINE));
+  ears(pen, ['90,-424 68,-434 48,-450'], 22, glass);
+  const coat = fourLegged(
+    pen,
+    '-86,-160 -58,-204 20,-226 62,-316 82,-408 100,-440 130,-436 158,-414 178,-398 172,-378 146,-378 118,-384! 102,-290 88,-180 50,-126 -50,-124',
+    glass,
+    {hind: -56, fore: 56, height: 150, width: 32, hoof: 'chestnut'},
+  );
+  points('-58,-172 -22,-190 -24,-152 14,-170 46,-204 56,-158 72,-244 74,-286 94,-320 92,-358 -56,-126').forEach(
+    ([x, y]) => coat.wash(scallop(oval(x, y, 6, 5), 7), shade('orange', -1), 0.9),
+  );
+  eyes(coat.wash(oval(172, -390, 22), shade('cream')), [[124, -415]], 6.5)
+    .features(['146,-392 158,-386 172,-388'])
+    .dots([[167, -400]], 2.6);
+}
+
+export function standingElephant(pen, {glass = 'grey'}) {
+  const toenails = x => spaced(3, 15, x + 24).map(u => [u, -4]);
+  pen.glass(rod('-112,-150 -134,-120 -134,-80', 10), glass, FINE);
+  [-72, 4].forEach(x => pen.glass(slab(x, -100, 46, 100), glass, DEEP));
+  pen
+    .glass(
+      join(oval(-14, -138, 108, 80), slab(-112, -130, 48, 130), slab(34, -130, 48, 130)),
+      glass,
+      paned('-62,-60 -52,-140 -76,-220'),
+    )
+    .dots([-112, 34].flatMap(toenails), 7, shade('cream'));
+  const head = pen.at(84, -180);
+  eyes(
+    head.glass(
+      '-40,-40 10,-62 54,-40 74,-4 96,4 106,-22 102,-58! 128,-62! 134,-14 116,30 76,40 48,34! 20,54 -30,40',
+      glass,
+      BRIGHT,
+    ),
+    [[34, -16]],
+    7,
+  )
+    .blush(oval(24, 12, 20), shade('rose', -0.4), 0.55)
+    .lines(['108,-30 130,-28', '106,-6 126,4', '92,10 98,32']);
+  head.glass('36,24! 58,44 90,50! 56,62 26,40!', 'cream', FINE);
+  head
+    .glass('-4,-42 -44,-62 -86,-36 -80,22 -44,60 -10,24', glass, BRIGHT)
+    .wash(oval(-45, -6, 25, 38), shade('rose', 0.6), 0.75);
+}
+
+/** Sits on the origin with its tail hanging behind. */
+export function petMonkey(pen, {glass = 'brown'}) {
+  pen.glass(rod('30,-20 66,-6 76,50 58,104 26,104 22,76 40,70', 15), glass, BRIGHT);
+  pen
+    .glass('0,-132 38,-106 50,-40 30,-4 -30,-4 -50,-40 -38,-106', glass, BRIGHT)
+    .wash(oval(0, -62, 24, 42), shade('tan', 1));
+  for (const flip of [false, true]) {
+    const side = pen.at(0, 0, {flip});
+    side.glass(rod('30,-20 56,-50 48,-8', 26), glass, DEEP);
+    side.glass(oval(52, 0, 19, 11), 'tan', FINE);
+    side.glass(rod('34,-104 42,-70 18,-44', 19), glass, FINE);
+    side.glass(oval(13, -40, 12), 'tan', FINE);
+    side.glass(oval(54, -160, 20), glass, BRIGHT).wash(oval(57, -160, 11), shade('rose', 1));
+  }
+  const head = pen
+    .glass(join(oval(0, -160, 50, 48), '-14,-200! -6,-222! 2,-208! 14,-220! 16,-200!'), glass, BRIGHT)
+    .wash(join(oval(-17, -169, 21), oval(17, -169, 21), oval(0, -140, 33, 24)), shade('cream', -0.6));
+  eyes(head, points('-16,-168 16,-168'), 7)
+    .dots(points('-5,-150 5,-150'), 2.5, LEAD)
+    .features(['-19,-139 0,-128 19,-139'], 4);
 }

@@ -3,7 +3,8 @@ import {join, rod, rods, scallop, soften} from '../../../engine/cut.js';
 import {LEAD, shade} from '../../../engine/palette.js';
 import {bothSides, oval, petal, symmetric, taper} from '../../../engine/shapes.js';
 import {ears, eyes, fourLegged} from '../../shared/creatures.js';
-import {BRIGHT, DEEP, FINE, beads, points} from '../../shared/ornaments.js';
+import {BRIGHT, DEEP, FINE, beads} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
 
 export function bear(pen, {glass = 'brown'}) {
   pen.glass(oval(-126, -140, 17), glass, DEEP);
@@ -43,17 +44,6 @@ export function doe(pen, {glass = 'brown', dappled = true}) {
   )
     .feature(oval(0, 28, 8, 6), LEAD)
     .lines(['-8,37 0,40 8,37']);
-}
-
-export function stag(pen, {glass = 'brown'}) {
-  pen
-    .at(82, -250, {turn: -8})
-    .glass(
-      rods(bothSides(['12,-28 30,-70 58,-100 62,-140', '28,-66 16,-98', '46,-88 82,-92', '58,-106 38,-130']), 12),
-      'cream',
-      FINE,
-    );
-  doe(pen, {glass, dappled: false});
 }
 
 export function hare(pen, {glass = 'tan'}) {

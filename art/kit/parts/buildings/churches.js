@@ -1,11 +1,12 @@
-// Churches of many ages. `glass` is the wall and `roof` the roof or dome.
-import {grow, rod} from '../../../engine/cut.js';
-import {LEAD} from '../../../engine/palette.js';
-import {bothSides, box, symmetric} from '../../../engine/shapes.js';
+// Churches and their bell towers. `glass` is the wall and `roof` the roof or dome.
+import {grow, rod, rods} from '../../../engine/cut.js';
+import {LEAD, shade} from '../../../engine/palette.js';
+import {bothSides, box, oval, spokes, symmetric} from '../../../engine/shapes.js';
+import {BRIGHT, DEEP, FINE, paned, slab} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
 import {
   archway,
   clockDial,
-  corners,
   cupola,
   eachSide,
   finial,
@@ -18,6 +19,7 @@ import {
   shaft,
   spaced,
   spokedDisc,
+  uprights,
 } from '../../shared/scenery.js';
 
 const ARCH = symmetric('0,-30 14,-23 19,-6! 19,28! 0,28');
@@ -109,7 +111,7 @@ export function missionChurch(pen, {glass = 'cream', roof = 'orange'}) {
   const front = symmetric('0,-270 30,-258 42,-222! 60,-214 70,-172! 96,-160 108,-124! 108,0! 0,0');
   pen.glass(front, roof, {lead: 6});
   pen.glass(grow(front, -12), glass, {cuts: levels([-118]), lead: 4, tone: 0.3, vary: 0.3});
-  for (const [x, y] of corners('0,-194 -30,-132 30,-132')) {
+  for (const [x, y] of points('0,-194 -30,-132 30,-132')) {
     openings(pen, [x], y, 38, 50);
     pen.at(x, y - 10).glass(symmetric('0,-28 8,-22 10,-10 15,0! 0,2'), 'gold', {lead: 2.5, tone: 0.5});
   }
@@ -148,4 +150,54 @@ export function church(pen, {glass = 'ruby'}) {
   pen.glass(rod('-72,-68 -18,-110! 36,-68', 13), glass, {lead: 5});
   pen.at(-18, -24, {scale: 0.8}).glass(ARCH, 'orange', {lead: 5});
   pen.at(42, -122, {scale: 0.5}).glass(ARCH, 'night', {lead: 5});
+}
+
+function swingingBell(pen) {
+  pen.glass(oval(-22, 152, 17), 'orange', BRIGHT);
+  pen
+    .glass(symmetric('0,10 34,20 48,60 56,100 78,128! 0,128'), 'gold', paned('-70,50 0,56 70,50'))
+    .lines(['-26,64 -32,94 -44,116'], 8, shade('light', 1));
+  pen.glass(slab(-82, 122, 164, 22, 10), 'gold', BRIGHT);
+  pen.glass(slab(-44, -10, 88, 26), 'brown', DEEP);
+}
+
+export function ringingBelfry(pen, {glass = 'ginger', roof = 'teal', hour = 3}) {
+  masonry(pen, 0, 0, 230, 640, glass);
+  finial(pen, 0, -704, 1.2);
+  pitchedRoof(pen, 0, -640, 262, 70, roof);
+  pen.glass(archway(0, -410, 190, 216), 'night', DEEP);
+  pen.glass(slab(-128, -414, 256, 24), 'cream', BRIGHT);
+  swingingBell(pen.at(16, -590, {turn: 14}));
+  const clock = pen.at(0, -296);
+  clock.glass(oval(0, 0, 80), roof, paned(...spokes(0, 0, 0, 90, 8, 0.5)));
+  clock
+    .glass(oval(0, 0, 63), 'white', BRIGHT)
+    .wash(rods(spokes(0, 0, 50, 57, 12), 4))
+    .feature(rods(['0,0 0,-44', spokes(0, 0, 0, 32, 12)[hour % 12]], 8));
+}
+
+export function notreDameFront(pen, {glass = 'cream'}) {
+  pen.glass(points('-14,-220 0,-350 14,-220'), 'steel', FINE);
+  for (const x of [-68, 68]) {
+    masonry(pen, x, -210, 76, 110, glass, 0.4);
+    openings(pen, spaced(2, 30, x), -232, 18, 68, {pointed: true});
+    pen.glass(box(x - 42, -328, 84, 14), 'tan', FINE);
+  }
+  masonry(pen, 0, 0, 212, 216, glass);
+  [-224, -108].forEach(y => pen.glass(box(-110, y, 220, 18), 'tan', FINE).lines(uprights(spaced(14, 15)), 3));
+  spokedDisc(pen, 0, -157, 34, 'blue', 'ruby');
+  openings(pen, [-83, -59, 59, 83], -124, 16, 60, {glass: 'blue', pointed: true});
+  spaced(3, 68).forEach(x => portal(pen, x, 0, 40, 72, {glass: 'ruby', pointed: true}));
+}
+
+export function giraldaTower(pen, {glass = 'tan'}) {
+  finial(pen, 0, -424);
+  cupola(pen, 0, -400, 18, 26, 'gold');
+  masonry(pen, 0, -350, 48, 52, 'cream');
+  openings(pen, [0], -358, 18, 34);
+  masonry(pen, 0, -280, 96, 70, 'cream');
+  openings(pen, spaced(3, 28), -292, 17, 44);
+  masonry(pen, 0, 0, 96, 280, glass, 0.4);
+  [-356, -286].forEach(y => pen.glass(box(-54, y, 108, 12), 'orange', FINE));
+  [-216, -144, -72].forEach(y => openings(pen, spaced(2, 24), y, 17, 44, {pointed: true}));
 }

@@ -1,12 +1,13 @@
 // Houses and villages. `glass` is the wall and `roof` the roof.
-import {rod, rods} from '../../../engine/cut.js';
+import {grow, rod, rods} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {bothSides, box, oval, range, spokes, symmetric} from '../../../engine/shapes.js';
+import {BRIGHT, FINE, paned, slab} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
 import {
   archway,
   brickwork,
   casements,
-  corners,
   cupola,
   eachSide,
   inTurn,
@@ -25,7 +26,7 @@ import {campanile} from './churches.js';
 export function hillTown(pen, {glass = ['cream', 'tan', 'light'], roof = 'ruby', ground = 'green'}) {
   pen.glass('-150,0! -100,-120 0,-180 100,-120 150,0!', ground, {cuts: spokes(0, 0, 0, 220, 10)});
   campanile(pen.at(14, -150, {scale: 0.5}), {glass: glass[0], roof});
-  corners('-46,-146 60,-126 -80,-72 0,-84 82,-44 -30,-16').forEach(([x, y], i) => {
+  points('-46,-146 60,-126 -80,-72 0,-84 82,-44 -30,-16').forEach(([x, y], i) => {
     masonry(pen, x, y, 68, 62, inTurn(glass, i));
     pitchedRoof(pen, x, y - 62, 82, 24, roof, 44);
     openings(pen, [x - 15, x + 15], y - 22, 13, 26);
@@ -48,7 +49,7 @@ export function timberedHouses(pen, {glass = 'cream', roof = 'ruby', beams = 'ch
         ),
         shade(beams),
       );
-    house.glass(rod(corners('-68,-184 0,-294 68,-184'), 16), roof, {lead: 5});
+    house.glass(rod(points('-68,-184 0,-294 68,-184'), 16), roof, {lead: 5});
     casements(house, [-40, 0, 40], -159, 24);
     casements(house, [0], -220, 24);
     casements(house, [26], -44, 26);
@@ -86,7 +87,7 @@ export function logCabin(pen, {glass = 'brown', roof = 'forest'}) {
   eachSide(pen, side =>
     spaced(5, 24, -60).forEach(y => side.glass(oval(90, y, 13), 'tan', {lead: 4}).dots([[90, y]], 3)),
   );
-  pen.glass(rod(corners('-112,-114 0,-200 112,-114'), 20), roof, {lead: 5.5, tone: 0.5});
+  pen.glass(rod(points('-112,-114 0,-200 112,-114'), 20), roof, {lead: 5.5, tone: 0.5});
   pen.glass(box(-56, -86, 46, 86), 'chestnut', {lead: 5}).dots([[-20, -42]], 4, shade('gold'));
   casements(pen, [36], -64, 36);
 }
@@ -119,7 +120,7 @@ export function flatHouse(pen, {glass = 'cream', door = 'brown', stairs = true})
     pen.glass(
       [
         [70, 0],
-        ...range(5).flatMap(i => corners(`${70 + i * 14},${i * 25 - 125} ${84 + i * 14},${i * 25 - 125}`)),
+        ...range(5).flatMap(i => points(`${70 + i * 14},${i * 25 - 125} ${84 + i * 14},${i * 25 - 125}`)),
         [140, 0],
       ],
       glass,
@@ -138,18 +139,45 @@ export function flatHouse(pen, {glass = 'cream', door = 'brown', stairs = true})
 export function bibleVillage(pen, {glass = ['cream', 'tan'], roof = 'orange'}) {
   palm(pen.at(74, -120, {scale: 0.5}));
   cupola(pen, -26, -206, 38, 38, roof);
-  corners('-26,-118 52,-70 -72,-56 -6,0 88,0 -96,0').forEach(([x, y], i) =>
+  points('-26,-118 52,-70 -72,-56 -6,0 88,0 -96,0').forEach(([x, y], i) =>
     flatHouse(pen.at(x, y, {scale: i > 3 ? 0.5 : 0.6, flip: i % 2 === 1}), {glass: inTurn(glass, i), stairs: false}),
   );
 }
 
-export function desertTent(pen, {glass = ['brown', 'tan'], inside = 'umber'}) {
-  pen.glass(rods(bothSides(['116,-116 166,0']), 5), 'tan', {lead: 3});
-  pen.glass(symmetric('0,-186 50,-160 104,-166! 118,-110 140,0! 0,0'), x => inTurn(glass, Math.round(x / 30)), {
-    cuts: spaced(6, 40).map(x => `${x * 0.5},-214 ${x * 0.85},-120 ${x},4`),
-    tone: 0.3,
-    vary: 0.2,
-  });
-  pen.glass(symmetric('0,-136 22,-60 58,0! 0,0'), inside, {lead: 5});
-  eachSide(pen, side => side.glass('0,-136! 22,-60 58,0! 70,-52! 34,-84', 'ruby', {lead: 4.5}));
+export function verandaHouse(pen, {glass = 'cream', roof = 'ruby'}) {
+  pen.glass(box(-96, -112, 192, 100), glass, BRIGHT);
+  pen.glass(box(-20, -86, 40, 72), 'teal', paned('0,-100 0,0'));
+  [-62, 62].forEach(x =>
+    pen.glass(box(x - 15, -80, 30, 36), 'gold', FINE).lines([-5, 5].map(bar => `${x + bar},-84 ${x + bar},-40`)),
+  );
+  [-96, -34, 34, 96].forEach(x => pen.glass(box(x - 5, -108, 10, 94), 'brown', FINE));
+  pen.glass(box(-108, -16, 216, 16), 'orange', BRIGHT);
+  pen.glass(twinCorners('0,-180 62,-180 126,-102 0,-102'), roof, paned(...levels([-154, -128]))).lines(
+    spaced(9, 26).map(x => `${x / 2},-180 ${x},-102`),
+    3,
+    shade(roof, -1),
+  );
+  pen.glass(twinCorners('0,-226 56,-168 0,-168'), roof, BRIGHT);
+  pen
+    .glass(twinCorners('0,-206 32,-172 0,-172'), 'tan', FINE)
+    .lines(['0,-204 0,-172', '-12,-192 -12,-172', '12,-192 12,-172']);
+}
+
+export function lamplitHouse(pen, {glass = 'tan'}) {
+  masonry(pen, 0, 0, 220, 190, glass, -0.3);
+  pen.glass(slab(-122, -210, 244, 26, 5), glass, BRIGHT).dots(
+    spaced(6, 38).map(x => [x, -197]),
+    6,
+    shade('chestnut'),
+  );
+  portal(pen, -58, 0, 54, 116, {surround: 'cream'});
+  const opening = archway(44, -58, 80, 104);
+  pen.glass(grow(opening, 11), 'orange', FINE);
+  pen.glass(opening, 'light', {cuts: [...uprights([44]), ...levels([-108])], lead: 5, tone: 0.3, vary: 0.3});
+}
+
+export function blazingCottage(pen, {glass = 'cream', roof = 'chestnut'}, drawPart) {
+  drawPart(pen, {part: 'cottage', glass, roof, door: 'blue'});
+  drawPart(pen, {part: 'tongueOfFire', at: [-54, -168], scale: 0.72, turn: -14});
+  drawPart(pen, {part: 'tongueOfFire', at: [56, -164], scale: 0.84, turn: 10});
 }

@@ -1,13 +1,15 @@
 // Castles, walls, towers and the stone monuments of Ireland.
-import {minus} from '../../../engine/cut.js';
-import {box, oval, range, symmetric} from '../../../engine/shapes.js';
+import {shade} from '../../../engine/palette.js';
+import {box, symmetric} from '../../../engine/shapes.js';
+import {points} from '../../shared/points.js';
 import {
+  archway,
   battlements,
   brickwork,
   casements,
-  corners,
   cupola,
   eachSide,
+  finial,
   inTurn,
   levels,
   masonry,
@@ -70,20 +72,6 @@ export function roundTower(pen, {glass = 'grey', roof = 'steel'}) {
   openings(pen, [0], -50, 28, 54, {glass: 'brown'});
 }
 
-export function highCross(pen, {glass = 'grey'}) {
-  pen.glass(minus(oval(0, -220, 64), oval(0, -220, 44)), glass, {lead: 5});
-  const plait = side =>
-    range(9)
-      .map(i => [(i % 2 ? 10 : -10) * side, -44 - i * 17])
-      .join(' ');
-  pen
-    .glass(twinCorners('21,-310 16,-236 84,-241 84,-199 16,-204 26,-30'), glass, {lead: 5.5, tone: 0.7})
-    .lines([plait(1), plait(-1)], 3.5)
-    .dots(corners('-64,-220 -38,-220 38,-220 64,-220 0,-260 0,-288'), 6, undefined, 0.5);
-  pen.glass(oval(0, -220, 14), glass, {lead: 4});
-  pen.glass(twinCorners('42,-36 54,0'), glass, {lead: 5.5});
-}
-
 export function beehiveHut(pen, {glass = 'grey'}) {
   pen.glass(symmetric('0,-180 62,-146 98,-70 104,0! 0,0'), glass, {
     cuts: brickwork(-110, -182, 220, 182, 26),
@@ -95,7 +83,7 @@ export function beehiveHut(pen, {glass = 'grey'}) {
 }
 
 export function lighthouse(pen, {glass = 'white', stripe = 'ruby'}) {
-  eachSide(pen, side => side.glass(corners('20,-280 120,-316 120,-240'), 'light', {lead: 4, tone: 0.6}));
+  eachSide(pen, side => side.glass(points('20,-280 120,-316 120,-240'), 'light', {lead: 4, tone: 0.6}));
   pen.glass(twinCorners('32,-250 54,0'), (x, y) => inTurn([glass, stripe], Math.floor(y / 50)), {
     cuts: levels(spaced(4, 50, -125)),
     tone: 0.3,
@@ -105,4 +93,15 @@ export function lighthouse(pen, {glass = 'white', stripe = 'ruby'}) {
   cupola(pen, 0, -310, 34, 32, stripe);
   pen.glass(box(-46, -256, 92, 14), 'black', {lead: 4, tone: 0.8});
   [-156, 0].forEach(y => openings(pen, [0], y, 24, 38));
+}
+
+export function threeWindowTower(pen, {glass = 'steel', roof = 'ruby'}) {
+  finial(pen, 0, -372, 0.8);
+  pitchedRoof(pen, 0, -284, 156, 96, roof);
+  masonry(pen, 0, 0, 164, 268, glass, -0.2);
+  battlements(pen, 0, -266, 188, glass);
+  [-51, 0, 51].forEach(x =>
+    pen.glass(archway(x, -148, 38, 92), 'gold', {lead: 6, tone: 0.4}).wash(archway(x, -158, 16, 68), shade('light', 1)),
+  );
+  portal(pen, 0, 0, 54, 92);
 }

@@ -1,24 +1,20 @@
 // Public and working buildings.
 import {join, minus, rod, rods, scallop} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {jitter} from '../../../engine/pen.js';
 import {box, oval, range, symmetric} from '../../../engine/shapes.js';
+import {BRIGHT, FINE, paned, slab} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
 import {
   archway,
   brickwork,
   casements,
   clockDial,
-  corners,
-  cupola,
   gableEnd,
-  inTurn,
   levels,
   masonry,
-  openings,
   pitchedRoof,
   portal,
   spaced,
-  twinCorners,
   uprights,
 } from '../../shared/scenery.js';
 
@@ -49,38 +45,13 @@ export function hospital(pen, {glass = 'white', roof = 'blue', sign = 'green'}) 
 }
 
 export function factory(pen, {glass = 'brown', roof = 'steel'}) {
-  for (const [x, y] of corners('-66,-280 -10,-240')) {
+  for (const [x, y] of points('-66,-280 -10,-240')) {
     pen.glass(scallop(oval(x + 34, y - 32, 34, 10), 14), 'grey', {lead: 4.5, tone: 0.8});
     masonry(pen, x, 0, 32, -y, glass, 0.5).wash(box(x - 20, y + 16, 40, 14), shade('cream'));
   }
-  spaced(3, 70).forEach(x => pen.at(x, -120).glass(corners('-35,0 35,-52 35,0'), roof, {lead: 5}));
+  spaced(3, 70).forEach(x => pen.at(x, -120).glass(points('-35,0 35,-52 35,0'), roof, {lead: 5}));
   masonry(pen, 0, 0, 210, 120, glass, 0.4);
   [-86, -36].forEach(y => casements(pen, spaced(4, 48), y, 27));
-}
-
-export function skyline(pen, {glass = ['steel', 'teal', 'violet'], lights = 'light'}) {
-  pitchedRoof(pen, -6, -350, 30, 76, glass[0]);
-  masonry(pen, -6, -320, 46, 32, glass[0]);
-  corners('-6,320 -72,230 68,260 -36,130 40,170').forEach(([x, height], i) => {
-    const block = pen.glass(box(x - 36, -height, 72, height), inTurn(glass, i), {lead: 5.5, tone: -0.3});
-    for (const floor of range(Math.floor(height / 30)))
-      for (const u of spaced(3, 20, x))
-        block.wash(box(u - 6, 12 - height + floor * 30, 12, 17), shade(jitter(u, floor) > -0.5 ? lights : 'night'));
-  });
-}
-
-export function windmill(pen, {glass = 'tan', roof = 'ruby', sails = 'white'}) {
-  pen.glass(twinCorners('38,-200 64,0'), glass, {cuts: levels([-50, -100, -150]), vary: 0.4});
-  cupola(pen, 0, -200, 45, 52, roof);
-  openings(pen, [0], 0, 36, 62, {glass: roof});
-  for (const i of range(4)) {
-    const arm = pen.at(0, -210, {turn: 40 + i * 90});
-    arm
-      .glass(box(0, -140, 40, 108), sails, {lead: 4.5})
-      .wash(rods([...levels(spaced(4, 22, -86)), ...uprights([21])], 2.5));
-    arm.glass(rod('0,0 0,-142', 8), 'brown', {lead: 3.5});
-  }
-  pen.glass(oval(0, -210, 12), 'gold', {lead: 4});
 }
 
 function arcade(pen, count, span, height, glass) {
@@ -112,4 +83,16 @@ export function bridge(pen, {glass = 'tan', arches = 3}) {
 export function aqueduct(pen, {glass = 'tan', arches = 8}) {
   arcade(pen, arches, 100, 170, glass);
   arcade(pen.at(0, -182), arches * 2, 50, 70, glass);
+}
+
+export function spillingDam(pen, {glass = 'tan', water = 'sky'}) {
+  pen
+    .glass(oval(0, -190, 150, 56), water, BRIGHT)
+    .lines(['-100,-214 -60,-208 -24,-216', '14,-224 50,-218 90,-222'], 6, shade('white', 1));
+  pen.glass(points('-156,-170 156,-170 136,0 -136,0'), glass, paned(...brickwork(-156, -170, 312, 170, 43)));
+  pen.glass(slab(-164, -188, 328, 24), 'cream', BRIGHT);
+  pen
+    .glass('-36,-194! 36,-194! 42,-100 52,0! -52,0! -42,-100', water, paned('-12,-200 -18,10', '12,-200 18,10'))
+    .lines(['-26,-170 -30,-100 -34,-40', '0,-180 0,-120 0,-70', '26,-150 30,-90 34,-30'], 7, shade('white', 1));
+  pen.glass(scallop(oval(0, 0, 58, 14), 16), 'white', FINE);
 }

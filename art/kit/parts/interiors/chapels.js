@@ -3,12 +3,12 @@ import {grow, minus, rod, rods} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {along, box, oval, range, spokes, symmetric} from '../../../engine/shapes.js';
 import {BRIGHT, FINE, hoop, paned, slab} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
 import {roomShell} from '../../shared/rooms.js';
 import {
   WHOLE_WINDOW,
   archway,
   brickwork,
-  corners,
   eachSide,
   levels,
   openings,
@@ -59,7 +59,7 @@ export function timberSanctuary(pen, {glass = 'tan', beams = 'chestnut', cloth =
     side.glass(box(180, 370, 120, 130), 'sky', FINE);
     coconutPalm(side.at(226, 500, {scale: 0.31}), {});
     side.glass(
-      corners('0,0 400,0 400,390 0,130'),
+      points('0,0 400,0 400,390 0,130'),
       'blond',
       paned(...range(9).map(i => `${i * 46},${134 + i * 30} ${i * 46 + 130},${i * 30 - 90}`)),
     );

@@ -1,9 +1,11 @@
 // Furniture, standing on the origin.
 import {minus, rod, rods, scallop} from '../../../engine/cut.js';
 import {linesOutside} from '../../../engine/lines.js';
-import {shade} from '../../../engine/palette.js';
-import {along, bothSides, box, oval, range, spokes, symmetric, taper} from '../../../engine/shapes.js';
-import {archway, corners, eachSide, levels, openings, portal, shaft, spaced, uprights} from '../../shared/scenery.js';
+import {LEAD, shade} from '../../../engine/palette.js';
+import {along, bothSides, box, oval, polar, range, spokes, symmetric, taper} from '../../../engine/shapes.js';
+import {BRIGHT, DEEP, FINE, beads, paned, slab} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
+import {archway, eachSide, inTurn, levels, portal, spaced, uprights} from '../../shared/scenery.js';
 
 export function table(pen, {glass = 'brown', cloth, width = 360}) {
   eachSide(pen, side => side.glass(taper(`${width / 2 - 40},-140 ${width / 2 - 28},0`, 32, 22), glass, {lead: 6}));
@@ -22,7 +24,7 @@ export function table(pen, {glass = 'brown', cloth, width = 360}) {
 }
 
 export function bed(pen, {glass = 'brown', blanket = 'blue'}) {
-  for (const [x, height] of corners('-180,180 180,126')) {
+  for (const [x, height] of points('-180,180 180,126')) {
     pen.glass(box(x - 11, -height, 22, height), glass, {lead: 5.5, tone: 0.4});
     pen.glass(oval(x, -height - 8, 17), glass, {lead: 5, tone: 0.8});
   }
@@ -32,20 +34,6 @@ export function bed(pen, {glass = 'brown', blanket = 'blue'}) {
     cuts: [...uprights(spaced(4, 48, 46)), ...levels([-86])],
     lead: 6,
     tone: 0.3,
-  });
-}
-
-export function throne(pen, {glass = 'gold', cushion = 'ruby'}) {
-  pen
-    .glass(archway(0, -100, 190, 290, true), glass)
-    .dots(along(archway(0, -100, 164, 272, true), 30), 5, shade('blue'));
-  pen.glass(archway(0, -110, 136, 242, true), cushion, {cuts: spokes(0, -220, 0, 200, 8), lead: 5, vary: 0.4});
-  pen.glass(box(-96, -96, 192, 84), glass, {tone: -0.4});
-  openings(pen, spaced(3, 52), -26, 28, 48, {glass: cushion});
-  pen.glass(rod('-76,-110 76,-110', 38), cushion, {lead: 5, tone: 0.6});
-  eachSide(pen, side => {
-    shaft(side, 106, 0, 28, 170, glass);
-    side.glass(oval(106, -186, 20), glass, {lead: 5, tone: 0.7});
   });
 }
 
@@ -88,4 +76,67 @@ export function roundTable(pen, {glass = 'cream'}) {
     tone: 0,
     lead: 5,
   });
+}
+
+export function slattedFruitCrate(pen, {glass = 'tan', fruit = 'orange'}) {
+  beads(pen, points('-28,-140 26,-142 -56,-110 0,-108 56,-110'), 29, fruit, 'lime', fruit, 'gold', fruit);
+  pen.glass(box(-92, -102, 184, 102), glass, paned(...levels([-68, -34])));
+  eachSide(pen, side =>
+    side.glass(box(70, -106, 26, 106), glass, DEEP).dots(points('83,-86 83,-52 83,-18'), 4, shade('umber')),
+  );
+}
+
+export function crateBedsideTable(pen, {glass = 'tan', drawer = 'ruby'}) {
+  pen.glass(box(-80, -220, 160, 170), 'chestnut', DEEP);
+  ['blue', 'green', 'cream'].forEach((cover, i) =>
+    pen.glass(box(-60 + i * 27, -134 + i * 7, 27, 74 - i * 7), cover, FINE),
+  );
+  pen.glass(box(-80, -62, 160, 22), glass, BRIGHT);
+  pen.glass(box(-72, -216, 144, 62), drawer, BRIGHT);
+  beads(pen, [[0, -184]], 13, 'gold');
+  eachSide(pen, side =>
+    side.glass(points('68,-220 94,-220 92,0 72,0'), glass, BRIGHT).dots(points('81,-186 81,-52'), 4, shade('umber')),
+  );
+  pen
+    .glass(slab(-108, -244, 216, 30), glass, BRIGHT)
+    .lines(['-90,-232 -40,-227 10,-232', '30,-226 60,-230 92,-227'], 3);
+}
+
+/** Side-on and facing right, for a figure of the same scale in the `sit` stance. */
+export function pharaohsThrone(pen, {inlay = ['blue', 'teal', 'ruby']}) {
+  const back = '-140,-220 -150,-480 -178,-620';
+  pen.glass(rod(back, 52), 'gold', BRIGHT).dots(along(back, 44), 11, shade(inlay[0]));
+  pen.glass(box(-166, -226, 320, 226), 'gold', {tone: 0.3});
+  pen.glass(
+    box(-136, -190, 260, 160),
+    x => inTurn(inlay, Math.floor((x + 136) / 52)),
+    paned(...uprights(spaced(4, 52, -6))),
+  );
+  pen.glass(slab(-170, -250, 330, 36, 16), 'ruby', BRIGHT);
+}
+
+/** The origin is the middle of its deck. */
+export function plankPlatform(pen, {glass = 'brown'}) {
+  pen.glass(box(-180, 20, 360, 220), glass, {cuts: uprights(spaced(5, 60)), tone: -0.5, vary: 0.4});
+  eachSide(pen, side => side.glass(rod('-160,40 160,220', 28), glass, BRIGHT));
+  eachSide(pen, side => side.glass(box(150, 20, 40, 220), glass, BRIGHT));
+  pen
+    .glass(slab(-210, -6, 420, 42), 'tan', {tone: -0.4})
+    .lines(['-150,10 -80,16 -10,10', '20,22 80,16 150,22'], 3, undefined, 0.5)
+    .dots(points('-172,15 172,15'), 6);
+}
+
+/** Shows `hour` o'clock, about the origin. */
+export function roundWallClock(pen, {glass = 'ruby', hour = 9}) {
+  pen.glass(oval(0, 0, 110), glass, paned(...spokes(0, 0, 0, 120, 8, 0.5)));
+  pen
+    .glass(oval(0, 0, 88), 'cream', {lead: 5.5, tone: 0.8})
+    .dots(
+      range(12).map(i => polar(0, 0, 73, i * 30)),
+      4.5,
+      shade('blue'),
+    )
+    .wash(rods(spokes(0, 0, 66, 80, 4), 9), shade(glass))
+    .wash(rods(['0,0 0,-58', [[0, 0], polar(0, 0, 40, hour * 30)]], 10), LEAD);
+  pen.glass(oval(0, 0, 10), 'gold', FINE);
 }

@@ -2,8 +2,10 @@
 import {grow, rod, rods} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {along, box, oval, range, spokes, star, symmetric} from '../../../engine/shapes.js';
+import {BRIGHT} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
 import {leadedWindow, roomShell} from '../../shared/rooms.js';
-import {archway, corners, eachSide, inTurn, levels, portal, shaft, spaced, uprights} from '../../shared/scenery.js';
+import {archway, brickwork, eachSide, inTurn, levels, portal, shaft, spaced, uprights} from '../../shared/scenery.js';
 import {bush} from '../nature/shrubs.js';
 import {cypressTree} from '../nature/trees.js';
 import {campfire} from '../nature/weather.js';
@@ -83,7 +85,7 @@ export function egyptianHall(
             '0,532 0,576',
             '-20,540 20,540',
             '-24,620 0,608 24,620! 0,632 -24,620',
-            corners('-26,684 -16,672 -6,684 6,672 16,684 26,672'),
+            points('-26,684 -16,672 -6,684 6,672 16,684 26,672'),
           ],
           5,
         ),
@@ -149,4 +151,21 @@ export function upperRoom(pen, {glass = 'wine'}) {
       [66, -50],
     ].forEach(spot => night.wash(star(...spot, 20, 8, 5), shade('light')));
   }
+}
+
+/** The origin is the middle of its far edge. */
+export function flagstoneFloor(pen, {glass = 'tan'}) {
+  pen
+    .bent(([x, y]) => [x * (1 + y / 360), y])
+    .glass(box(-400, 0, 800, 300), glass, {cuts: brickwork(-400, 0, 800, 300, 60), lead: 6, tone: 0.2, vary: 0.6});
+}
+
+/** Glazed brick, a frieze of rosettes and linen hangings, filling the window. */
+export function susaHall(pen, {glass = 'teal', frieze = 'night', hangings = ['white', 'violet']}) {
+  const room = roomShell(pen, glass, ['wine', 'cream'], 58);
+  const band = room.glass(box(-400, 232, 800, 70), frieze, {cuts: uprights(spaced(10, 80))});
+  spaced(9, 80).forEach(x => band.wash(star(x, 267, 27, 15, 10), shade('cream')).dots([[x, 267]], 9, shade('orange')));
+  spaced(3, 210).forEach(x =>
+    [150, 116, 82].forEach((drop, i) => room.glass(oval(x, 40, 116, drop), hangings[i % 2], BRIGHT)),
+  );
 }

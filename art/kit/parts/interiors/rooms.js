@@ -3,10 +3,10 @@ import {join, rod, rods} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {jitter} from '../../../engine/pen.js';
 import {along, bothSides, box, oval, range, symmetric} from '../../../engine/shapes.js';
+import {points} from '../../shared/points.js';
 import {leadedWindow, roomShell} from '../../shared/rooms.js';
 import {
   clockDial,
-  corners,
   eachSide,
   finial,
   inTurn,
@@ -120,7 +120,7 @@ export function kitchen(pen, {glass = 'cream', hearth = 'ruby', floor = ['orange
   rafters(room);
   [430, 570].forEach(y => crockShelf(room, -262, y));
   table(room.at(-262, 830, {scale: 0.8}), {width: 210, cloth: 'sky'});
-  for (const [x, y] of corners('226,430 298,450'))
+  for (const [x, y] of points('226,430 298,450'))
     room.glass(join(oval(x, y, 32), rod(`${x},340 ${x},${y}`, 12)), 'orange', {
       cuts: [oval(x, y, 22)],
       lead: 5,
@@ -146,7 +146,7 @@ export function workshop(pen, {glass = 'teal', floor = 'tan'}) {
   room.glass(rod('236,400 236,520', 15), 'tan', {lead: 4.5});
   room.glass(box(202, 380, 68, 36), 'steel', {lead: 5});
   room
-    .glass(corners('300,400 324,400 324,590 230,590 230,566 300,566'), 'gold', {lead: 4.5})
+    .glass(points('300,400 324,400 324,590 230,590 230,566 300,566'), 'gold', {lead: 4.5})
     .lines(spaced(8, 20, 486).map(y => `300,${y} 314,${y}`));
   table(room.at(0, 850), {width: 690});
   eachSide(room, side =>

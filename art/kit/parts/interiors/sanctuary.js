@@ -2,10 +2,11 @@
 import {grow, join, minus, rod, rods, scallop, within} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {along, bothSides, box, oval, petal, range, spokes, star, symmetric} from '../../../engine/shapes.js';
-import {BRIGHT, DEEP, FINE, beads, crosslet, flicker, hoop, paned, points, slab} from '../../shared/ornaments.js';
+import {BRIGHT, DEEP, FINE, beads, crosslet, flicker, hoop, paned, slab} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
 import {leadedWindow, roomShell} from '../../shared/rooms.js';
 import {archway, cupola, eachSide, levels, shaft, spaced, twinCorners, uprights} from '../../shared/scenery.js';
-import {openBook} from '../things/writing.js';
+import {openBook} from '../things/books-and-scrolls.js';
 
 /** Fills the window with no `at`. `glass` is the wall; the top step, where the altar stands, is at y 770. */
 export function sanctuary(

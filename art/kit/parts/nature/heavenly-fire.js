@@ -1,11 +1,10 @@
-// Fire from heaven: on Mount Carmel, in Elijah's chariot and in the seraph's tongs.
+// The fire that the prophets saw.
 import {grow, join, rod, rods, soften} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {jitter} from '../../../engine/pen.js';
 import {along, oval, polar, range, ribbon, spokes, taper} from '../../../engine/shapes.js';
 import {ears, ringedEyes} from '../../shared/creatures.js';
-import {BRIGHT, DEEP, FINE, hoop, paned, points, slab} from '../../shared/ornaments.js';
-import {spaced} from '../../shared/scenery.js';
+import {BRIGHT, DEEP, FINE, hoop, paned} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
 
 const TONGUE = '0,12 -30,-18 -24,-64 -2,-100 0,-150! 28,-104 26,-62 30,-18';
 
@@ -31,28 +30,6 @@ export function fallingFire(pen) {
   }
   [-3, 3, -2, 2, -1, 1].forEach(i => lick(pen, [i * 36, -6], i * 8, 1.85 - Math.abs(i) * 0.16, ['ruby', 'orange']));
   [-2, 2, -1, 1, 0].forEach(i => lick(pen, [i * 42, 0], i * 9, 1.3 - Math.abs(i) * 0.2, ['gold', 'cream']));
-}
-
-/** Dripping into its trench. The firewood lies at 0,-216. */
-export function twelveStoneAltar(pen) {
-  pen.glass(oval(0, 0, 232, 62), 'brown', {...DEEP, cuts: spokes(0, 0, 0, 240, 12)});
-  pen
-    .glass(oval(0, 0, 212, 46), 'sky', BRIGHT)
-    .lines(['-180,6 -130,26 -70,32', '10,34 90,30 160,16'], 7, shade('white'));
-  for (const row of range(3)) {
-    for (const x of spaced(4, 78, row % 2 ? 8 : -4)) {
-      pen
-        .at(x, -30 - row * 68, {turn: jitter(x, row) * 7})
-        .glass(slab(-42, -37, 84, 74, 26), 'grey', {lead: 6, tone: jitter(row, x) * 0.8})
-        .lines(['-26,8 -18,22 2,25'], 4, undefined, 0.35);
-    }
-  }
-  pen.glass(rod('-146,-216 146,-216', 32), 'brown', BRIGHT).lines(['-130,-218 -30,-214', '20,-219 130,-214']);
-  for (const [x, length] of points('-118,110 -42,60 40,130 122,80')) {
-    const spill = pen.at(x, -204);
-    spill.glass(soften(join(rod('-22,0 22,0', 16), rod(`0,0 0,${length}`, 19)), 14), 'sky', FINE);
-    spill.at(0, length + 22).glass('0,0! 14,28 0,42 -14,28', 'sky', FINE);
-  }
 }
 
 const HORSE_TRUNK =

@@ -2,7 +2,9 @@
 import {join, rod, rods, scallop} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {along, bothSides, oval, petal, polar, range, spokes, symmetric} from '../../../engine/shapes.js';
-import {archway, corners, eachSide, spaced, uprights} from '../../shared/scenery.js';
+import {BRIGHT, FINE} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
+import {archway, eachSide, spaced, uprights} from '../../shared/scenery.js';
 import {daisy, leaf} from './plants.js';
 
 function stalks(pen, drawHead) {
@@ -49,7 +51,7 @@ export function reeds(pen, {glass = 'brown'}) {
 export function bush(pen, {glass = 'green', flowers, berries}) {
   pen.glass(scallop('-76,-16! -60,-74 0,-104 60,-74 76,-16!', 17), glass, {tone: -0.7, lead: 6});
   spaced(7, 27).forEach(turn => leaf(pen.at(...polar(0, -16, 32, turn), {turn, scale: 0.85}), {glass, tone: 0.7}));
-  for (const spot of corners('-52,-44 0,-80 52,-44 0,-26')) {
+  for (const spot of points('-52,-44 0,-80 52,-44 0,-26')) {
     if (flowers) daisy(pen.at(...spot, {scale: 0.7}), {glass: flowers});
     if (berries) pen.glass(oval(...spot, 11), berries, {lead: 4, tone: 0.5});
   }
@@ -110,4 +112,16 @@ export function waterLily(pen, {glass = 'rose'}) {
       .glass(petal('0,0 0,-90', 42), glass, {lead: 4, tone: 0.9 - Math.abs(turn) / 70})
       .lines(['0,-8 0,-54'], 3, shade(glass, -1)),
   );
+}
+
+export function papyrusClump(pen, {glass = 'lime'}) {
+  const threads = spaced(5, 22).map(x => `0,0 ${x},-84`);
+  for (const [x, y] of points('-70,-270 4,-370 74,-250')) {
+    pen.glass(rod(`${x / 5},0 ${x / 2},${y * 0.6} ${x},${y}`, 12), 'green', FINE);
+    const tuft = pen.at(x, y, {turn: x / 4});
+    tuft.glass(symmetric('0,-88 36,-80 62,-58! 26,-30 6,6! 0,6'), glass, BRIGHT).lines(threads, 4, shade('forest'));
+    tuft.glass(symmetric('0,-30! 8,-16! 20,-24! 9,8! 0,8'), 'orange', FINE);
+  }
+  for (const x of [-84, 84, -34, 38])
+    pen.glass(petal(`${x / 6},4 ${x / 2},-90 ${x},${Math.abs(x) - 236}`, 28), 'green', FINE);
 }

@@ -1,9 +1,11 @@
 // Trees of many lands, about 350 high, growing up from the origin.
-import {join, rod, scallop, within} from '../../../engine/cut.js';
+import {join, rod, rods, scallop, within} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {jitter} from '../../../engine/pen.js';
-import {bothSides, box, oval, petal, polar, range, spokes, star, symmetric, taper} from '../../../engine/shapes.js';
-import {corners, eachSide, inTurn, twinCorners} from '../../shared/scenery.js';
+import {bothSides, box, oval, petal, range, spokes, symmetric, taper} from '../../../engine/shapes.js';
+import {BRIGHT, paned} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
+import {eachSide, inTurn, spaced, twinCorners} from '../../shared/scenery.js';
 import {palm} from './plants.js';
 
 function boughs(pen, glass, girth = 40) {
@@ -21,7 +23,7 @@ function boughs(pen, glass, girth = 40) {
     .lines(['-8,-10 -2,-60 -8,-110', '10,-16 12,-50 8,-84'], 2.5, undefined, 0.5);
 }
 
-const CROWN = corners('0,-300 -58,-262 58,-264 -72,-200 74,-202 0,-226');
+const CROWN = points('0,-300 -58,-262 58,-264 -72,-200 74,-202 0,-226');
 
 export function oakTree(pen, {glass = 'green', trunk = 'brown', fruit}) {
   boughs(pen, trunk, 52);
@@ -78,7 +80,7 @@ export function oliveTree(pen, {glass = 'green', leaves = 'lime', fruit = 'viole
 export function datePalm(pen, {glass = 'green', fruit = 'orange'}) {
   palm(pen, {glass});
   eachSide(pen, side =>
-    corners('20,-262 34,-250 18,-244 32,-232 22,-220').forEach(spot =>
+    points('20,-262 34,-250 18,-244 32,-232 22,-220').forEach(spot =>
       side.glass(oval(...spot, 9, 11), fruit, {lead: 3}),
     ),
   );
@@ -87,7 +89,7 @@ export function datePalm(pen, {glass = 'green', fruit = 'orange'}) {
 export function coconutPalm(pen, {glass = 'lime', fruit = 'chestnut'}) {
   const leaning = pen.bent(([x, y]) => [x * 1.15 + Math.min(280, -y) ** 2 / 1700, y * 1.05]);
   palm(leaning, {glass});
-  corners('-16,-270 16,-270 0,-250').forEach(spot =>
+  points('-16,-270 16,-270 0,-250').forEach(spot =>
     leaning.glass(oval(...spot, 15, 17), fruit, {lead: 4, tone: 0.7}).dots([spot], 3),
   );
 }
@@ -111,18 +113,6 @@ export function bamboo(pen, {glass = 'lime', leaves = 'green'}) {
   }
 }
 
-export function cherryTree(pen, {glass = 'rose', blossom = 'white'}) {
-  boughs(pen, 'chestnut', 32);
-  CROWN.forEach(([x, y]) =>
-    pen.glass(scallop(oval(x, y, 36, 30), 14), glass, {lead: 4.5, tone: 0.3 + jitter(x, y) * 0.5}),
-  );
-  for (const spot of [...CROWN, [-84, -110], [70, -70]])
-    pen
-      .at(...spot, {scale: spot[1] > -150 ? 0.6 : 1})
-      .glass(join(oval(0, 0, 8), ...range(5).map(i => oval(...polar(0, 0, 14, i * 72), 10))), blossom, {lead: 3})
-      .wash(star(0, 0, 11, 4, 5), shade(glass, -1));
-}
-
 export function mapleTree(pen, {glass = ['ruby', 'orange']}) {
   boughs(pen, 'chestnut', 34);
   pen.glass(scallop(oval(0, -244, 80, 60), 18), glass[0], {tone: -0.8, lead: 5});
@@ -140,7 +130,7 @@ export function mapleTree(pen, {glass = ['ruby', 'orange']}) {
 
 export function acaciaTree(pen, {glass = 'green'}) {
   boughs(pen, 'chestnut', 24);
-  corners('-64,-214 66,-230 0,-266').forEach(([x, y], i) =>
+  points('-64,-214 66,-230 0,-266').forEach(([x, y], i) =>
     pen.at(x, y).glass(within(scallop(oval(0, 0, 70 + i * 8, 24), 13), box(-120, -50, 240, 58)), glass, {
       cuts: bothSides(['20,12 40,-44']),
       lead: 5,
@@ -148,4 +138,31 @@ export function acaciaTree(pen, {glass = 'green'}) {
       vary: 0.3,
     }),
   );
+}
+
+const BOUGH = symmetric('0,-40 22,-30! 42,-28 54,-16! 70,-12 84,4! 40,10 0,8');
+
+export function lebanonCedar(pen, {glass = 'green', trunk = 'brown'}) {
+  const tiers = points('-82,-104 82,-112 -62,-164 64,-172 -38,-222 40,-228 0,-278');
+  pen.glass(
+    join(
+      taper('0,0 0,-280', 42, 14),
+      rods(
+        tiers.map(([x, y]) => `0,${y + 44} ${x * 0.7},${y + 24} ${x},${y}`),
+        13,
+      ),
+    ),
+    trunk,
+    BRIGHT,
+  );
+  for (const [x, y] of tiers) {
+    pen
+      .at(x, y, {scale: 1.08 + y / 900})
+      .glass(BOUGH, glass, paned('-90,0 0,-12 90,0'))
+      .lines(
+        spaced(6, 17).map(u => `${u},-14 ${u * 1.15},-26`),
+        3,
+        shade('lime', 0.6),
+      );
+  }
 }

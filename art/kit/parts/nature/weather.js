@@ -1,9 +1,10 @@
-// Skies that fill the window with no `at`, and the moon, lightning and fire.
+// Skies that fill the window with no `at`, and the moon, lightning, fire, wind and rain.
 import {minus, rod, rods, scallop} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {jitter} from '../../../engine/pen.js';
-import {along, curve, oval, polar, range, ribbon, spokes, star} from '../../../engine/shapes.js';
-import {WHOLE_WINDOW, corners, eachSide, inTurn, levels, spaced, staggered} from '../../shared/scenery.js';
+import {along, brush, curve, oval, polar, range, ribbon, spokes, star} from '../../../engine/shapes.js';
+import {points} from '../../shared/points.js';
+import {WHOLE_WINDOW, eachSide, inTurn, levels, spaced, staggered} from '../../shared/scenery.js';
 
 export function starrySky(pen, {glass: [high, low] = ['night', 'blue'], stars = 'light'}) {
   const sweeps = range(9).flatMap(i => [
@@ -18,7 +19,7 @@ export function starrySky(pen, {glass: [high, low] = ['night', 'blue'], stars = 
       shade(stars),
       0.8,
     );
-  for (const [x, y] of corners(
+  for (const [x, y] of points(
     '400,100 290,130 515,135 190,205 612,212 125,320 680,325 190,405 615,420 100,490 705,510 165,590 645,610',
   ))
     pen.glass(star(x, y, 26 + jitter(x, y) * 5, 12, 5), stars, {lead: 4, tone: 0.3});
@@ -47,7 +48,7 @@ export function windySky(pen, {glass: [bright, deep] = ['sky', 'blue']}) {
   const gusts = range(13).map(i => `-10,${i * 85} 200,${i * 85 - 60} 520,${i * 85 + 20} 810,${i * 85 - 70}`);
   pen.glass(WHOLE_WINDOW, deep, {cuts: gusts, tone: 0.2});
   const coil = [...range(40).map(i => polar(0, 0, 8 + i * 1.5, 585 - i * 15)), ...curve('-14,-66 -90,-44 -200,-56')];
-  for (const [x, y] of corners('480,150 215,240 655,335 150,450 665,570 160,670'))
+  for (const [x, y] of points('480,150 215,240 655,335 150,450 665,570 160,670'))
     pen.at(x, y).glass(
       ribbon(coil, t => 4 + 26 * Math.sin(Math.PI * t ** 1.4)),
       bright,
@@ -56,7 +57,7 @@ export function windySky(pen, {glass: [bright, deep] = ['sky', 'blue']}) {
 }
 
 function cloudBank(pen, glass) {
-  corners('90,330 710,320 180,225 620,215 290,125 520,120 400,70').forEach(([x, y], i) =>
+  points('90,330 710,320 180,225 620,215 290,125 520,120 400,70').forEach(([x, y], i) =>
     pen
       .at(x, y)
       .glass(scallop(oval(0, 0, 92, 30), 32), glass, {tone: 0.5 - i * 0.16, lead: 6})
@@ -112,11 +113,11 @@ export function gloryRings(pen, {glass = ['orange', 'ruby', 'wine'], centre = [4
 export function moon(pen, {glass = 'light', full = false}) {
   pen
     .glass(full ? oval(0, 0, 58) : minus(oval(0, 0, 58), oval(30, -14, 48)), glass, {lead: 5.5, tone: 0.5})
-    .dots(corners('-38,4 -14,38 24,-20 18,14'), 8, shade(glass, -1), 0.7);
+    .dots(points('-38,4 -14,38 24,-20 18,14'), 8, shade(glass, -1), 0.7);
 }
 
 export function lightning(pen, {glass = 'gold'}) {
-  pen.glass(corners('-4,-130 50,-130 16,-54 50,-58 4,24 32,20 -44,136 -20,52 -46,54 -14,-22 -44,-18'), glass, {
+  pen.glass(points('-4,-130 50,-130 16,-54 50,-58 4,24 32,20 -44,136 -20,52 -46,54 -14,-22 -44,-18'), glass, {
     cuts: ['-14,-22 16,-54', '-20,52 4,24'],
     tone: 0.7,
     vary: 0.3,
@@ -139,4 +140,34 @@ export function campfire(pen, {glass = ['ruby', 'orange', 'light'], logs = true}
       side.glass(rod('-66,-36 76,-12', 26), 'brown', {lead: 5}).lines(['-56,-35 50,-16']);
       side.glass(oval(76, -12, 12), 'tan', {lead: 4});
     });
+}
+
+/** Blows from 400 to the right and curls up at the origin. */
+export function softBreeze(pen, {glass = 'light'}) {
+  pen.glass(brush('420,-40 320,-46 210,6 100,50 10,44 -28,-4 0,-48 46,-40 52,-4 20,6', 34), glass, {
+    lead: 4.5,
+    tone: 0.6,
+    vary: 0.3,
+    cuts: ['250,-60 270,20', '110,10 120,90'],
+  });
+}
+
+/** Blows to the right, curling over at the origin. */
+export function curlingGust(pen, {glass = 'white'}) {
+  const streak = (line, width) =>
+    pen.glass(
+      ribbon(line, t => 3 + width * Math.sin(Math.PI * t ** 0.7) ** 0.8),
+      glass,
+      {lead: 4.5, tone: 0.6},
+    );
+  streak('-270,62 -190,52 -110,76 -56,92 -36,122 -60,142 -80,122', 20);
+  streak('-240,-18 -160,-22 -70,2', 16);
+  streak('-300,28 -190,12 -70,40 10,46 52,6 30,-44 -20,-42 -28,-2 6,4', 28);
+}
+
+/** Large drops over the whole window. */
+export function slantingRain(pen, {glass = 'sky'}) {
+  staggered(86, 84).forEach(([x, y]) =>
+    pen.at(x + jitter(x, y) * 12, y, {turn: 20}).glass(rod('0,-20 0,20', 9), glass, {lead: 3, tone: 0.8}),
+  );
 }

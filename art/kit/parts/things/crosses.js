@@ -1,8 +1,11 @@
 // Crosses of every shape.
-import {join, rods, soften} from '../../../engine/cut.js';
+import {join, rod, rods, soften} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {along, bothSides, box, oval, symmetric, taper} from '../../../engine/shapes.js';
-import {BRIGHT, DEEP, beads, hoop, paned, points} from '../../shared/ornaments.js';
+import {along, bothSides, box, oval, range, spokes, symmetric, taper} from '../../../engine/shapes.js';
+import {BRIGHT, DEEP, FINE, beads, hoop, paned, slab} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
+import {levels, uprights} from '../../shared/scenery.js';
+import {leaf} from '../nature/plants.js';
 
 export function cross(pen, {glass = 'brown'}) {
   pen
@@ -69,4 +72,65 @@ export function ornateCross(pen, {glass = 'gold', jewel = 'ruby'}) {
     .glass(symmetric('0,-200 24,-200! 12,-122! 88,-134! 88,-86! 12,-98! 22,50! 0,50'), glass, BRIGHT)
     .dots(along('0,-80 0,44', 18), 3.5);
   beads(pen, points('0,-110 -68,-110 68,-110 0,-180'), 11, jewel);
+}
+
+/** Saint Nino's cross with its drooping arms; `tie` is the glass of the hair that binds it. */
+export function grapevineCross(pen, {glass = 'brown', tie = 'umber'}) {
+  leaf(pen.at(4, -290, {turn: 52, scale: 0.8}), {glass: 'lime'});
+  leaf(pen.at(-2, -96, {turn: -50, scale: 0.8}), {glass: 'lime'});
+  leaf(pen.at(2, -66, {turn: 54, scale: 0.8}), {glass: 'green'});
+  pen
+    .glass(rod('2,-330 -4,-270 4,-170 -4,-80 2,10 -2,130', 28), glass, paned('-30,-140 30,-150', '-30,70 30,60'))
+    .lines(['2,-326 -4,-270', '4,-200 2,-140 -5,-70', '2,60 -2,124']);
+  pen
+    .glass(rod('-92,-184 -52,-222 0,-238 52,-222 92,-184', 27), glass, BRIGHT)
+    .lines(bothSides(['30,-232 60,-216 88,-188']));
+  pen.glass(taper('4,-232 22,-200 16,-172 28,-146', 17, 5), tie, FINE);
+  for (const strand of bothSides(['-19,-257 19,-217']))
+    pen.glass(rod(strand, 16), tie, FINE).lines([strand], 3, shade('tan'));
+}
+
+export function boundReedCross(pen, {glass = 'tan'}) {
+  pen.glass(rod('0,-400 0,460', 19), glass, paned(...levels(range(10).map(i => i * 80 - 360))));
+  pen.glass(rod('-66,-316 66,-316', 18), glass, paned(...uprights([-42, 42])));
+  pen.glass(rods(['-14,-330 14,-302', '14,-330 -14,-302'], 8), 'ruby', {lead: 3});
+}
+
+/** Saint Brigid's cross, with the origin at its woven square. */
+export function rushCross(pen, {glass = 'blond', tie = 'green'}) {
+  const quarters = range(4).map(i => pen.at(0, 0, {turn: i * 90}));
+  for (const arm of quarters) {
+    arm.glass('-14,0! -10,-128! -19,-172! 47,-172! 38,-128! 42,0!', glass, {
+      ...paned('4,0 6,-128! 3,-176', '24,0 22,-128! 25,-176'),
+      lead: 4.5,
+    });
+    arm.glass(slab(-14, -137, 56, 17, 6), tie, FINE);
+  }
+  for (const reach of [54, 36, 18])
+    for (const arm of quarters)
+      arm.glass(box(-reach, -reach, reach * 2 - 18, 18), glass, {lead: 3.5, tone: 1.3 - reach / 36});
+}
+
+export function silverMissionCross(pen, {glass = 'silver', jewel = 'ruby'}) {
+  const head = pen.at(0, -268);
+  pen.glass(rod('0,-180 0,640', 18), 'brown', FINE);
+  head
+    .glass(
+      symmetric('0,-104 36,-104! 17,-17! 92,-36! 92,36! 17,17! 34,124! 0,124'),
+      glass,
+      paned(...spokes(0, 0, 0, 60, 4, 0.5)),
+    )
+    .dots([...along('0,-92 0,116', 16), ...along('-80,0 80,0', 16)], 4, shade('steel', -1));
+  beads(head, [[0, 0]], 23, jewel);
+  beads(head, [[0, 138]], 20, glass);
+}
+
+export function trinitarianCross(pen) {
+  pen.glass(box(-74, -42, 148, 40), 'blue', BRIGHT);
+  pen.glass(box(-20, -96, 40, 192), 'ruby', {lead: 5.5, tone: 0.1});
+}
+
+/** The cloth cross sewn on a Camillian's habit. */
+export function camillianCross(pen, {glass = 'ruby'}) {
+  pen.glass(join(box(-25, -104, 50, 220), box(-80, -56, 160, 50)), glass, paned(...uprights([-25, 25])));
 }

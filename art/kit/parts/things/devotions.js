@@ -1,8 +1,10 @@
-// Things that help people pray.
-import {join, rod} from '../../../engine/cut.js';
+// Rosaries, medals and other sacramentals.
+import {join, minus, rod, soften, within} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {along, bothSides, box, oval, petal, polar, range, ribbon, star, symmetric} from '../../../engine/shapes.js';
-import {BRIGHT, DEEP, FINE, beads, crosslet, hoop, paned, points, slab} from '../../shared/ornaments.js';
+import {along, bothSides, box, oval, petal, polar, range, star, symmetric} from '../../../engine/shapes.js';
+import {BRIGHT, DEEP, FINE, beads, crosslet, flicker, hoop, paned, slab} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
+import {eachSide, uprights} from '../../shared/scenery.js';
 
 /** Hangs from the grip. */
 export function rosary(pen, {glass = 'sky'}) {
@@ -57,20 +59,6 @@ export function marianIcon(pen, {glass = 'blue', skin = 'skinOlive'}) {
   pen.glass(petal('-16,82 10,82 38,78', 18), skin, {lead: 3});
 }
 
-export function stole(pen, {glass = 'violet'}) {
-  pen.glass(
-    ribbon('-48,120 -40,-30 -30,-96 0,-114 30,-96 40,-30 48,120', t => 26 + 56 * Math.abs(t - 0.5)),
-    glass,
-    paned('-90,0 90,0'),
-  );
-  for (const x of [-48, 48]) {
-    crosslet(pen, x, 80, 0.45);
-    pen
-      .glass(box(x - 28, 118, 56, 22), 'gold', FINE)
-      .lines(range(5).map(i => `${x - 20 + i * 10},120 ${x - 20 + i * 10},140`));
-  }
-}
-
 export function handbell(pen, {glass = 'gold'}) {
   pen.glass(join(rod('0,-20 0,50', 18), oval(0, -26, 17, 26)), 'brown', BRIGHT);
   beads(pen, [[10, 164]], 16, 'brown');
@@ -95,4 +83,58 @@ export function crownOfThorns(pen, {cushion}) {
       {lead: 3.5},
     );
   }
+}
+
+/** Saint Blaise's candles, with the origin just under the knot. */
+export function crossedCandles(pen, {glass = 'cream', ribbon = 'ruby'}) {
+  const knot = pen.at(0, -50);
+  eachSide(knot, side => {
+    flicker(side, 74, -152, 0.9);
+    side
+      .at(0, 0, {turn: 26})
+      .glass(slab(-18, -166, 36, 290, 5), glass, BRIGHT)
+      .lines(['-8,-170 -8,-128', '7,-170 7,-108'], 10, shade('tan', 0.6));
+  });
+  eachSide(knot, side => side.glass('0,0! 34,-28 56,-14 52,16 30,18', ribbon, FINE).lines(['10,0 42,-4']));
+  knot.glass(oval(0, 0, 15), ribbon, FINE);
+}
+
+/** Saint Agatha's veil, held out like a shelter. Lay it behind a veiled figure, with the origin at the neck. */
+export function shelteringVeil(pen, {glass = 'ruby', trim = 'gold'}) {
+  const hem = '70,-190 130,-90 196,-46 262,-30! 272,110 292,240 276,350! 220,368 170,352 100,380';
+  pen.glass(
+    `0,-200! ${hem}! 0,380!`,
+    glass,
+    paned('60,-120 150,10 262,-24', '258,-24 236,170 222,374', '254,-24 186,150 150,366'),
+  );
+  pen.glass(rod(hem, 20), trim, FINE).dots(along(hem, 22), 4, shade(glass, -0.5));
+}
+
+/** Saint Walburga's oil. */
+export function oilPhial(pen, {glass = 'sky', oil = 'gold'}) {
+  const flask = soften(join(oval(0, 34, 76), box(-20, -92, 40, 80)), 22);
+  crosslet(pen, 0, -150, 0.62);
+  pen.glass(slab(-17, -126, 34, 36), 'ruby', FINE);
+  pen.glass(flask, glass, {lead: 5.5, tone: 1});
+  pen
+    .glass(within(oval(0, 34, 65), '-80,0! -30,-8 30,6 80,-2! 80,120! -80,120!'), oil, {lead: 3, tone: 0.1})
+    .wash(petal('-50,16 -48,50 -28,78', 12), shade('white', 1), 0.9);
+  pen.glass(symmetric('0,16 18,48 20,68 0,82'), 'white', {lead: 3, tone: 1});
+  pen.glass(slab(-31, -100, 62, 18), 'gold', FINE);
+  pen.glass(slab(-44, 102, 88, 18), 'gold', {...FINE, cuts: uprights([-16, 16])});
+}
+
+export function crossBracelet(pen, {glass = 'gold', enamel = 'ruby'}) {
+  pen.glass(minus(oval(0, -8, 104, 76), oval(0, 2, 84, 56)), glass, DEEP);
+  pen.glass('-104,-14! -72,20 0,36 72,20 104,-14! 104,28 72,68 0,84 -72,68 -104,28', glass, BRIGHT);
+  beads(pen, points('-66,46 -90,24 66,46 90,24'), 10, 'teal', 'white');
+  pen.glass(oval(0, 54, 48), glass, BRIGHT);
+  pen.glass(oval(0, 54, 37), enamel, {lead: 4});
+  crosslet(pen, 0, 54, 0.72, 'white');
+}
+
+export function relicCushion(pen, {glass = 'ruby', trim = 'gold'}) {
+  for (const tassel of bothSides(['112,-72 150,-50', '132,70 158,108'])) pen.glass(petal(tassel, 22), trim, FINE);
+  pen.glass(symmetric('0,-76 118,-80! 122,0 140,78! 0,84'), trim, BRIGHT);
+  pen.glass(symmetric('0,-64 106,-67! 110,0 123,66! 0,71'), glass, {lead: 3.5});
 }

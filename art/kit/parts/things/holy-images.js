@@ -1,8 +1,16 @@
-// Famous images of Jesus and Mary on cloth, canvas and metal.
-import {minus, rod, scallop} from '../../../engine/cut.js';
-import {bothSides, box, oval, spokes, symmetric} from '../../../engine/shapes.js';
-import {BRIGHT, hoop, points, slab} from '../../shared/ornaments.js';
-import {eachSide} from '../../shared/scenery.js';
+// Paintings, mosaics and medallions.
+import {grow, minus, rod, scallop} from '../../../engine/cut.js';
+import {shade} from '../../../engine/palette.js';
+import {along, bothSides, box, oval, spokes, symmetric} from '../../../engine/shapes.js';
+import {PEOPLE} from '../../people/cast.js';
+import {face} from '../../people/face.js';
+import {figure} from '../../people/figure.js';
+import {HAIR, beard} from '../../people/hair.js';
+import {halo} from '../../people/headwear.js';
+import {eyes} from '../../shared/creatures.js';
+import {BRIGHT, FINE, hoop, paned, slab} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
+import {eachSide, levels, spaced, uprights} from '../../shared/scenery.js';
 
 /** A cloak held open by its top corners, at x ±176; the origin is midway between them. */
 export function guadalupeTilma(pen, {glass = 'cream'}, drawPart) {
@@ -76,4 +84,61 @@ export function miraculousMedal(pen, {glass = 'gold', field = 'sky'}, drawPart) 
     tilt: 0,
     arms: ['welcome', 'welcome'],
   });
+}
+
+export function mercyPainting(pen, {glass = 'gold'}, drawPart) {
+  const canvas = box(-104, -186, 208, 372);
+  pen.glass(canvas, 'night', {lead: 3, cuts: spokes(0, -120, 0, 400, 12), vary: 0.5});
+  figure(
+    pen.at(0, -90, {scale: 0.3}),
+    {who: 'jesus', outfit: 'robe white white', feet: 'bare', arms: ['bless', 'heart'], facing: 0, tilt: 0},
+    drawPart,
+  );
+  ['ruby', 'sky'].forEach((ray, side) =>
+    pen
+      .at(0, -38, {flip: side === 0})
+      .glass(points('2,0 104,128 104,224 28,224'), ray, {lead: 2.5, tone: 0.5 + side / 2})
+      .lines(['6,8 100,150', '5,10 92,214', '4,12 52,218'], 7, shade('white', 1), 0.45 + side / 2),
+  );
+  pen
+    .glass(minus(slab(-122, -204, 244, 408), canvas), glass, BRIGHT)
+    .dots(along('-113,-195 113,-195! 113,195! -113,195! -113,-195', 22), 3.5, shade('brown'));
+}
+
+export function jesusMedallion(pen, {glass = 'gold'}) {
+  const look = {...PEOPLE.jesus, facing: 0};
+  const head = pen.at(0, 0, {scale: 0.56});
+  halo(head.at(0, 12), 'cross');
+  const hair = head.bent(([x, y]) => [x, y > 60 ? 60 + (y - 60) * 0.5 : y]);
+  HAIR.long.back(hair, 'chestnut', look);
+  head.glass('-36,80! 36,80! 96,132! 0,164 -96,132!', 'cream');
+  face(head, look);
+  beard(head, look.beard, 'chestnut', look);
+  HAIR.long.front(hair, 'chestnut', look);
+  pen.glass(hoop(0, 0, 106, 17), glass, BRIGHT).dots(along(oval(0, 0, 97), 20), 3.4, shade('brown'));
+}
+
+export function gabledCalvaryPanel(pen, {glass = 'gold', field = 'blue'}, drawPart) {
+  const edge = points('-122,-11 -122,-340 0,-420 122,-340 122,-11');
+  pen.glass(grow(edge, 11), glass, BRIGHT).dots(along([...edge, edge[0]], 24), 4, shade('ruby'));
+  pen.glass(grow(edge, -11), field, paned(...levels([-110, -200])));
+  drawPart(pen, {part: 'christOnTheRood', at: [0, -40], scale: 0.47, glass: 'brown'});
+  pen.glass('-111,-22! -111,-44! 0,-66 111,-44! 111,-22!', 'green', FINE);
+}
+
+const GRID = spaced(11, 22);
+const TILED = {lead: 3, tone: 0.3, cuts: [...levels(GRID), ...uprights(GRID)]};
+
+export function kingMosaic(pen, {glass = 'blue', border = 'gold'}) {
+  pen.glass(box(-112, -134, 224, 268), border);
+  pen.glass(box(-110, -132, 220, 264), (x, y) => (Math.abs(x) > 88 || Math.abs(y) > 110 ? border : glass), TILED);
+  pen.glass(symmetric('0,40 54,54 78,110! 0,110'), 'ruby', TILED);
+  pen.glass(symmetric('0,-50 48,-42 52,16 30,58 0,76'), 'brown', TILED);
+  eyes(pen.glass(oval(0, -4, 36, 44), 'skinOlive', FINE), points('-14,-10 14,-10'), 5.5).features([
+    '1,-6 4,8 -2,11',
+    '-14,20 0,27 14,20',
+  ]);
+  pen
+    .glass(symmetric('0,-100! 20,-66! 54,-92! 44,-34! 0,-34'), 'gold', FINE)
+    .dots(points('-26,-49 0,-50 26,-49'), 7, shade('ruby'));
 }

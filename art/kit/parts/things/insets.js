@@ -1,8 +1,9 @@
-// Small fields set into a window to hold a second subject: a roundel, a row of niches, a thought, a word.
-import {grow, join, scallop} from '../../../engine/cut.js';
+// Frames within a window, speech and thought.
+import {grow, join, rods, scallop} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {along, box, oval, spokes} from '../../../engine/shapes.js';
-import {BRIGHT, points} from '../../shared/ornaments.js';
+import {along, box, oval, polar, range, spokes} from '../../../engine/shapes.js';
+import {BRIGHT} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
 import {archway, brickwork, spaced} from '../../shared/scenery.js';
 
 export function pearledRoundel(pen, {glass = 'blue', rim = 'ruby'}) {
@@ -32,4 +33,35 @@ export function spokenWords(pen, {glass = 'violet'}) {
   pen
     .glass(join(oval(0, 0, 104, 66), '-62,40! -84,116! -8,58!'), 'white', {tone: 0.6})
     .dots(points('-46,0 0,0 46,0'), 15, shade(glass));
+}
+
+const LETTERS = {
+  latin: ['-26,30 0,-32! 26,30', '-16,10 16,10'],
+  greek: ['-32,30 -12,30! -12,20! -28,-6 0,-32 28,-6 12,20! 12,30! 32,30'],
+  hebrew: ['-24,-30 26,30', '25,-30 22,-10 8,6', '-10,-10 -23,6 -24,30! -14,30'],
+};
+
+/** `tail` is the side the speaker is on: -1 left, 1 right. */
+export function spokenLetter(pen, {glass = 'ruby', alphabet = 'latin', tail = -1}) {
+  pen
+    .glass(join(oval(0, 0, 62, 58), points(`0,-14 ${tail * 84},52 0,44`)), 'white', BRIGHT)
+    .feature(rods(LETTERS[alphabet], 13), shade(glass, -0.2));
+}
+
+const TONGUES = {
+  angular: ['-74,18 -74,-18 -40,-18 -40,18 -74,18', '-20,-18 0,20 20,-18 -20,-18', '58,-24 78,0 58,24 38,0 58,-24'].map(
+    points,
+  ),
+  curly: [
+    range(26).map(i => polar(-42, 0, 3 + i * 1.2, i * 26)),
+    '22,-18 32,-35 54,-34 60,-14 42,2 41,12',
+    '41,32 41,34',
+  ],
+};
+
+/** Words that nobody can read: `tongue` is angular or curly. The tail points down, and `tail` shifts its tip. */
+export function babble(pen, {glass = 'ruby', tongue = 'angular', tail = 0}) {
+  pen
+    .glass(join(oval(0, 0, 104, 62), points(`-26,50 ${tail},108 26,50`)), 'white', {tone: 0.6})
+    .feature(rods(TONGUES[tongue], 11), shade(glass));
 }

@@ -1,8 +1,10 @@
-// The things of school, studio and sickroom.
+// What is used for study, art and science.
 import {grow, join, minus, rod, rods, within} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {along, bothSides, box, oval, petal, range, spokes, symmetric, taper} from '../../../engine/shapes.js';
-import {BRIGHT, DEEP, FINE, beads, hoop, paned, points, slab} from '../../shared/ornaments.js';
+import {along, box, oval, petal, range, spokes, symmetric, taper} from '../../../engine/shapes.js';
+import {BRIGHT, FINE, beads, crosslet, hoop, paned, slab} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
+import {levels, spaced, uprights} from '../../shared/scenery.js';
 
 export function laptop(pen) {
   pen.glass(grow(box(-78, -52, 156, 100), 8), 'steel', {lead: 6});
@@ -71,30 +73,77 @@ export function microphone(pen) {
   );
 }
 
-export function medicineBottle(pen, {glass = 'teal'}) {
-  pen.glass(slab(-18, -108, 36, 36), 'tan', FINE);
-  pen.glass(symmetric('0,-82 26,-82! 22,-54! 50,-34 56,0! 56,88! 0,88'), glass, paned('-60,-22 60,-22'));
-  pen.glass(slab(-38, -6, 76, 74), 'cream', FINE).wash(rods(['-20,31 20,31', '0,11 0,51'], 14), shade('green'));
+export function brassMicroscope(pen, {glass = 'gold', stand = 'steel'}) {
+  pen.glass(rod('14,-26 62,-66 68,-132 16,-180', 28), stand, paned('40,-100 100,-100'));
+  pen.glass(symmetric('0,-34 56,-28 82,0! 0,0'), stand, BRIGHT);
+  pen.glass(slab(-76, -80, 132, 16, 5), stand, FINE);
+  pen.glass(box(-62, -89, 56, 9), 'white', {lead: 3});
+  const tube = pen.at(-28, -100, {turn: 18});
+  tube.glass(taper('0,0 0,-32', 18, 30), stand, FINE);
+  tube.glass(box(-14, -164, 28, 44), glass, FINE);
+  tube
+    .glass(slab(-24, -130, 48, 102, 5), glass, paned('-30,-112 30,-112', '-30,-46 30,-46'))
+    .lines(['-10,-106 -10,-52'], 7, shade('white', 1));
+  tube.glass(slab(-22, -178, 44, 18, 5), stand, FINE);
+  beads(pen, points('36,-166 58,-72'), 17, glass);
 }
 
-export function doctorsBag(pen, {glass = 'brown'}) {
-  pen.glass(rod('-38,-50 -28,-88 28,-88 38,-50', 15), glass, DEEP);
-  pen.glass(symmetric('0,-56 84,-56! 106,10 102,74! 0,74'), glass, paned('-110,-28 110,-28'));
-  pen.glass(oval(0, 22, 36), 'white', FINE).wash(rods(['-18,22 18,22', '0,4 0,40'], 14), shade('green'));
-  beads(pen, [[0, -36]], 10, 'gold');
+/** Saint Willibrord's page of days, headed with the year he crossed the sea. */
+export function crossingCalendar(pen, {glass = 'brown'}) {
+  pen.glass(slab(-112, -134, 224, 268), glass, BRIGHT);
+  const page = pen.glass(box(-96, -118, 192, 236), 'cream', FINE);
+  const figures = [
+    hoop(-54, -54, 22, 10),
+    hoop(0, -76, 22, 10),
+    rods(['-44,-94 -64,-80 -71,-54', '17,-76 10,-50 -10,-36', '54,-94 70,-80 70,-50 54,-36 38,-50 38,-80 54,-94'], 10),
+  ];
+  figures.forEach(stroke => page.feature(stroke, shade('ruby', -0.3)));
+  range(12).forEach(day => {
+    const square = box((day % 4) * 42 - 79, Math.floor(day / 4) * 40 - 12, 32, 30);
+    page.wash(square, shade(day === 6 ? 'ruby' : 'blue', 0.5));
+  });
 }
 
-export function stethoscope(pen, {glass = 'teal'}) {
-  pen.glass(rod('0,10 6,80 54,104 92,70 94,26', 14), glass, FINE);
-  pen.glass(rods(bothSides(['0,12 40,-14 52,-80 24,-112']), 13), 'steel', FINE);
-  beads(pen, points('-22,-112 22,-112'), 11, glass);
-  pen.glass(oval(94, 12, 30), 'steel', BRIGHT).wash(hoop(94, 12, 18, 4));
+/** The round world, with people standing hand in hand on it. */
+export function peopledGlobe(pen, {glass = ['ruby', 'gold', 'rose', 'orange']}) {
+  const skins = ['skinFair', 'skinBrown', 'skinHoney', 'skinCopper'];
+  glass.forEach((tunic, i) => {
+    const person = pen.at(0, 0, {turn: (i - (glass.length - 1) / 2) * 27}).at(0, -90);
+    const skin = skins[i % skins.length];
+    person.glass(rods(['-9,-24 -10,0', '9,-24 10,0', '-8,-44 -30,-58', '8,-44 30,-58'], 12), skin, {lead: 3});
+    person.glass(points('-12,-54 12,-54 21,-16 -21,-16'), tunic, {lead: 3.5, tone: 0.4});
+    person
+      .glass(oval(0, -68, 17), skin, {lead: 3.5})
+      .wash(oval(0, -86, 20, 10), shade('chestnut'))
+      .dots(points('-6,-69 6,-69'), 2.2)
+      .lines(['-6,-61 0,-58 6,-61'], 2.2);
+  });
+  globe(pen, {});
 }
 
-export function mortarAndPestle(pen, {glass = 'steel'}) {
-  pen.glass(join(rod('0,-70 56,-160', 26), oval(58, -164, 20)), 'tan', BRIGHT);
+const AFRICA =
+  '-78,-116! -50,-121 -22,-126! -20,-108! 8,-96! 18,-107! 56,-98! 72,-58 94,-28! 122,-33! 106,0 80,32! 84,64! 64,84! 64,100 40,134! 8,142! -4,106 -14,74! -10,46 -26,18! -24,-2! -42,-10! -86,-4! -112,-26 -120,-46! -114,-74 -92,-96';
+
+export function africaMap(pen, {glass: [desert, forest, plain] = ['gold', 'green', 'lime']}) {
+  const land = (x, y) => {
+    if (y < -40) return desert;
+    return y < 50 ? forest : plain;
+  };
   pen
-    .glass(symmetric('0,-100 76,-100! 66,-48 36,-20! 52,0! 0,0'), glass, paned('-60,-20 60,-20'))
-    .wash(petal('-24,-44 0,-62 26,-72', 24), shade('green'));
-  pen.glass(rod('-76,-100 76,-100', 17), glass, BRIGHT);
+    .glass(AFRICA, land, paned('-130,-44 -20,-38 100,-46', '-30,56 30,48 100,58'))
+    .lines(['46,-100 52,-78 42,-62 52,-44 46,10'], 6, shade('blue'), 1);
+  pen.glass(petal('116,60 108,86 96,110', 22), plain, FINE);
+  crosslet(pen, 18, -2, 0.62, 'white');
+}
+
+export function tableRadio(pen, {glass = 'ruby'}) {
+  pen.glass(rod('-70,-130 -20,-220', 8), 'steel', FINE);
+  beads(pen, [[-20, -220]], 9, 'steel');
+  pen.glass(slab(-110, -136, 220, 136, 22), glass, {tone: 0.3});
+  pen.glass(oval(-48, -68, 47), 'cream', FINE).lines(levels(spaced(6, 14, -68)), 5);
+  pen
+    .glass(slab(14, -114, 80, 42), 'light', FINE)
+    .lines(uprights(spaced(6, 12, 54)), 2)
+    .lines(uprights([66]), 6, shade('ruby'), 1);
+  beads(pen, points('32,-38 76,-38'), 16, 'gold');
 }

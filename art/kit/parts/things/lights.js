@@ -1,8 +1,9 @@
 // Candles, lamps and flames.
 import {join, rod, rods, within} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {along, box, oval, range, symmetric, taper} from '../../../engine/shapes.js';
-import {BRIGHT, DEEP, FINE, flicker, hoop, paned, points, slab} from '../../shared/ornaments.js';
+import {along, box, oval, range, star, symmetric, taper} from '../../../engine/shapes.js';
+import {BRIGHT, DEEP, FINE, flicker, hoop, paned, slab} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
 
 export function tongueOfFire(pen) {
   pen.glass('0,10 -50,-20 -50,-92! -28,-70! -18,-116 10,-160! 20,-112 34,-82! 52,-104! 54,-26', 'ruby', BRIGHT);
@@ -58,4 +59,10 @@ export function menorah(pen, {glass = 'gold'}) {
     flicker(cup, 0, -20, 0.6);
     cup.glass(points('-17,-18 17,-18 9,4 -9,4'), glass, FINE);
   });
+}
+
+/** The burst of light to lay behind a flame. */
+export function torchGlare(pen, {glass = 'light'}) {
+  pen.glass(star(0, 0, 180, 104, 9), 'sky', BRIGHT);
+  pen.glass(star(0, 0, 142, 82, 9), glass, FINE);
 }

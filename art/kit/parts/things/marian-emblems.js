@@ -2,18 +2,8 @@
 import {rod, rods} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {along, box, oval, polar, range, spokes, star, symmetric, taper} from '../../../engine/shapes.js';
-import {
-  BRIGHT,
-  FINE,
-  FLARED_CROSS,
-  HEART,
-  beads,
-  crosslet,
-  flicker,
-  paned,
-  points,
-  slab,
-} from '../../shared/ornaments.js';
+import {BRIGHT, FINE, FLARED_CROSS, HEART, beads, crosslet, flicker, paned, slab} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
 import {heart} from './hearts.js';
 
 const LETTER_M = '-20,20 -18,-18! 0,8! 18,-18! 20,20';

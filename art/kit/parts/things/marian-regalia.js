@@ -2,7 +2,8 @@
 import {rod, rods} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {along, bothSides, oval, polar, range, spokes, star, symmetric, taper} from '../../../engine/shapes.js';
-import {BRIGHT, FINE, beads, crosslet, points} from '../../shared/ornaments.js';
+import {BRIGHT, FINE, beads, crosslet} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
 import {rose} from '../nature/plants.js';
 
 const GREEK_LETTERS = {
@@ -42,15 +43,6 @@ export function archedCrown(pen, {lining = 'ruby'}) {
   beads(pen, points('-38,-12 0,-16 38,-12'), 8, 'green', 'ruby');
   crosslet(pen, 0, -146, 0.5);
   beads(pen, [[0, -114]], 15, 'sky');
-}
-
-/** Light fanning downwards from a hand. */
-export function graceBeams(pen, {length = 420}) {
-  [-18, 18, -9, 9, 0].forEach(turn =>
-    pen
-      .at(0, 0, {turn})
-      .glass(points(`-3,0 3,0 27,${length - 44} 0,${length} -27,${length - 44}`), turn % 2 ? 'gold' : 'light', FINE),
-  );
 }
 
 /** The Greek abbreviations on an icon of the Mother of God: `word` is mother or god. */

@@ -1,9 +1,10 @@
-// Musical instruments.
+// Instruments, horns and bells.
 import {join, rod, rods} from '../../../engine/cut.js';
 import {LEAD, shade} from '../../../engine/palette.js';
-import {along, bothSides, box, oval, range, symmetric, taper} from '../../../engine/shapes.js';
-import {BRIGHT, DEEP, FINE, beads, crosslet, paned, points, slab} from '../../shared/ornaments.js';
-import {openBook} from './writing.js';
+import {along, bothSides, box, oval, range, ribbon, star, symmetric, taper} from '../../../engine/shapes.js';
+import {BRIGHT, DEEP, FINE, beads, crosslet, paned, slab} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
+import {openBook} from './books-and-scrolls.js';
 
 export function harp(pen, {glass = 'gold'}) {
   [-30, -10, 10, 30].forEach(x => pen.glass(rod(`${x},-90 ${x},70`, 6), 'cream', {lead: 2.5}));
@@ -28,15 +29,6 @@ export function trumpet(pen, {glass = 'gold'}) {
   pen.glass('-120,-7! 60,-10! 120,-20 160,-48! 160,48! 120,20 60,10! -120,7!', glass, paned('100,-40 100,40'));
   pen.glass(oval(160, 0, 13, 48), glass, DEEP);
   beads(pen, points('-120,0 -30,0'), 13, glass);
-}
-
-export function ramsHorn(pen, {glass = 'tan'}) {
-  pen.glass(
-    taper('-116,4 -40,24 44,14 96,-62', 14, 66),
-    glass,
-    paned('-50,-10 -54,60', '10,-20 24,70', '36,-40 110,20'),
-  );
-  pen.at(96, -62, {turn: 20}).glass(oval(0, 0, 35, 14), 'brown', BRIGHT);
 }
 
 function keyboard(pen) {
@@ -82,4 +74,83 @@ export function musicNotes(pen, {glass = 'gold'}) {
     glass,
     paned('-60,20 90,-4'),
   );
+}
+
+export function ngomaDrum(pen, {glass = 'brown', hide = 'cream'}) {
+  const laces = range(9).map(i => `${(i - 4) * 21},-160 ${(i - 4) * 19},-100 ${(i - 4) * 10},-20`);
+  pen
+    .glass(symmetric('0,-190 84,-190! 90,-130 72,-60 46,0! 0,0'), glass, paned('0,-200 0,10'))
+    .lines(laces, 7, shade(hide), 1);
+  pen.glass(symmetric('0,-26 58,-32! 46,0! 0,4'), hide, BRIGHT);
+  pen
+    .glass(symmetric('0,-190 86,-190! 91,-150! 50,-136 0,-132'), hide, {lead: 5, tone: -0.8})
+    .dots(along('-78,-156 0,-144 78,-156', 20), 4, shade('chestnut'));
+  pen.glass(oval(0, -190, 86, 26), hide, BRIGHT).wash(oval(0, -190, 36, 10), shade('tan'));
+}
+
+export function shepherdsFlute(pen, {glass = 'tan'}) {
+  pen
+    .glass(symmetric('0,-170 10,-170! 17,-146! 16,36 25,64! 0,64'), glass, BRIGHT)
+    .feature(box(-7, -144, 14, 11))
+    .dots(along('0,-112 0,-12', 24), 6.5, shade('umber'));
+  pen.glass(slab(-20, -126, 40, 12, 4), 'ruby', FINE);
+}
+
+/** Short lines across a horn, one every `gap` along its spine. */
+function ridges(spine, gap) {
+  const marks = along(spine, gap);
+  return marks.slice(1, -1).map(([x, y], i) => {
+    const [u, v] = [0, 1].map(axis => ((marks[i + 2][axis] - marks[i][axis]) * 25) / gap);
+    return `${x - v},${y + u} ${x + v},${y - u}`;
+  });
+}
+
+/** Its mouthpiece is at the origin, and it sounds up to the right. */
+export function soundingShofar(pen, {glass = 'cream', blast = 'light'}) {
+  const spine = '0,0 70,14 150,22 216,-16 244,-84 268,-140';
+  pen
+    .glass(
+      ribbon(spine, t => 19 + 52 * t + 22 * t ** 4),
+      glass,
+      paned(...ridges(spine, 62)),
+    )
+    .lines(ridges(spine, 15.5), 3.5, shade('brown'), 0.55);
+  const bell = pen.at(268, -140, {turn: 26});
+  bell.glass(oval(0, 0, 48, 19), glass, BRIGHT).wash(oval(0, 0, 37, 11), shade('chestnut'));
+  if (blast) [-30, 0, 30].forEach(turn => bell.at(0, 16, {turn}).glass(taper('0,-52 0,-112', 9, 22), blast, FINE));
+}
+
+/** Tipped to the right, so that its oil falls `fall` below the grip, at x 150. */
+export function anointingHorn(pen, {glass = 'cream', oil = 'gold', fall = 260}) {
+  const spine = '-130,-84 -84,-24 0,0 104,26';
+  const stream = `108,40 142,90 150,${fall}`;
+  pen.glass(taper(spine, 8, 88), glass, paned(...ridges(spine, 56))).lines(ridges(spine, 14), 3, shade('brown'), 0.4);
+  const lip = pen.at(104, 26, {turn: 18});
+  lip.glass(rod('-22,-38 -28,0 -22,38', 16), 'ruby', FINE);
+  lip.glass(oval(0, 0, 19, 46), 'brown', DEEP);
+  pen.glass(taper(stream, 38, 24), oil, {lead: 4.5, tone: 0.4}).lines([stream], 9, shade('light', 1));
+  pen
+    .at(150, fall, {scale: 0.75})
+    .glass('-62,18 -34,-6 0,-12 34,-6 62,18 52,40 36,22 20,26 6,50 -10,26 -32,22 -50,42', oil, FINE);
+  [
+    [108, 0.62],
+    [188, 0.5],
+  ].forEach(([x, depth]) => pen.at(x, fall * depth).glass('0,-24! 12,4 0,16 -12,4', oil, FINE));
+}
+
+export function timbrel(pen, {glass = 'ruby'}) {
+  pen.glass(oval(0, 0, 78), glass, BRIGHT);
+  pen.glass(oval(0, 0, 56), 'cream', FINE).wash(star(0, 0, 34, 14, 8), shade(glass, 0.6));
+  beads(pen, along(oval(0, 0, 76), 80), 15, 'gold');
+}
+
+/** Hangs from a bracket, which is fixed to the wall at the origin. */
+export function bracketBell(pen, {glass = 'gold'}) {
+  pen.glass(rods(['0,-24 0,50', '0,0 96,0', '0,42 24,14 52,2', '84,0 84,24'], 9), 'black', FINE);
+  const bell = pen.at(84, 18, {turn: -14});
+  beads(bell, [[6, 102]], 13, 'brown');
+  bell
+    .glass(symmetric('0,0 28,14 38,56 54,88! 0,88'), glass, paned('-60,64 0,68 60,64'))
+    .lines(['-14,16 -22,32 -24,54'], 6, shade('white', 1));
+  bell.glass(rod('-52,90 52,90', 13), glass, BRIGHT);
 }

@@ -1,8 +1,9 @@
 // Crowns, keys and signs of office.
-import {join, minus, rod, rods, scallop, within} from '../../../engine/cut.js';
+import {join, minus, rod, rods, scallop, soften} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {along, bothSides, box, oval, star, symmetric, taper} from '../../../engine/shapes.js';
-import {BRIGHT, DEEP, FINE, beads, crosslet, paned, points} from '../../shared/ornaments.js';
+import {BRIGHT, DEEP, FINE, beads, hoop, paned} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
 import {fleur} from './emblems.js';
 
 export function crozier(pen, {glass = 'gold'}) {
@@ -21,27 +22,6 @@ export function crown(pen, {glass = 'gold'}) {
   pen.glass(rod('-80,44 0,52 80,44', 28), glass, DEEP);
   beads(pen, points('-104,-46 -54,-60 0,-72 54,-60 104,-46'), 11, 'white');
   beads(pen, along('-80,44 0,52 80,44', 32), 9, 'ruby', 'teal');
-}
-
-export function heldMitre(pen, {glass = 'white'}) {
-  bothSides(['30,60 44,132']).forEach(line => pen.glass(taper(line, 22, 32), 'ruby', FINE));
-  const cap = symmetric('0,-116 58,-56 76,0 62,76! 0,78');
-  pen.glass(cap, glass, BRIGHT);
-  pen
-    .glass(within(join(box(-14, -120, 28, 200), box(-80, 48, 160, 40)), cap), 'gold', FINE)
-    .dots(along('0,-90 0,76', 28), 6, shade('ruby'));
-  [-43, 43].forEach(x => crosslet(pen, x, 0, 0.45, 'ruby'));
-}
-
-export function heldTiara(pen) {
-  crosslet(pen, 0, -122, 0.55);
-  pen.glass(symmetric('0,-100 46,-68 68,10 64,84! 0,88'), 'white', BRIGHT);
-  points('52,-44 66,14 66,74').forEach(([reach, y]) => {
-    const band = `${-reach},${y} 0,${y + 6} ${reach},${y}`;
-    pen
-      .glass(join(rod(band, 20), ...along(band, reach / 2).map(([u, v]) => star(u, v - 8, 19, 9, 4))), 'gold', FINE)
-      .dots(along(band, reach / 2), 5, shade('ruby'));
-  });
 }
 
 export function cardinalsHat(pen, {glass = 'ruby'}) {
@@ -79,4 +59,54 @@ export function key(pen, {glass = 'gold'}) {
 export function keys(pen) {
   [true, false].forEach(flip => key(pen.at(0, -30, {flip, turn: 36}).at(0, 36), {glass: flip ? 'steel' : 'gold'}));
   beads(pen, [[0, -30]], 15, 'ruby');
+}
+
+export function silverFerula(pen, {glass = 'steel', corpus = 'white'}) {
+  const cast = {lead: 3};
+  pen.glass(
+    join(rod('0,-400 0,420', 20), rod('-78,-330 0,-350 78,-330', 20)),
+    glass,
+    paned('-20,-70 20,-70', '-20,120 20,120'),
+  );
+  pen.glass(oval(0, -136, 19, 13), glass, FINE);
+  ['-6,-244 -16,-214 -3,-184 -5,-168', '6,-244 -1,-214 5,-184 5,-168'].forEach(leg =>
+    pen.glass(taper(leg, 17, 8), corpus, cast),
+  );
+  const arms = bothSides(['10,-290 40,-308 68,-332']).map(arm => taper(arm, 14, 9));
+  pen.glass(soften(join(...arms, symmetric('0,-300 17,-290 12,-264 14,-246! 0,-246')), 3), corpus, cast);
+  pen.glass('-16,-254! 16,-256! 20,-228! -17,-230!', 'silver', cast).lines(['-14,-238 2,-242 14,-251'], 2);
+  pen
+    .at(-5, -309, {turn: -20})
+    .glass(oval(0, 0, 13, 16), corpus, cast)
+    .lines([...bothSides(['2,0 5,2 9,0']), '-12,-7 0,-10 12,-7', '-7,9 0,13 7,9'], 2.2);
+}
+
+/** A long rod with a lotus knob, gripped at the origin. */
+export function lotusSceptre(pen) {
+  pen.glass(rod('0,60 0,-230', 22), 'gold', BRIGHT);
+  pen.glass(oval(0, -270, 34), 'gold', BRIGHT).wash(star(0, -274, 24, 9, 4), shade('light', 1));
+  pen.glass(symmetric('0,-256 14,-238! 42,-252! 30,-220 12,-204! 0,-204'), 'gold', {lead: 5});
+  beads(
+    pen,
+    [
+      [0, -196],
+      [0, 66],
+    ],
+    16,
+    'ruby',
+  );
+}
+
+/** Three keys hanging from a ring, which is gripped at the origin. */
+export function doorKeys(pen, {glass = ['gold', 'steel', 'gold']}) {
+  pen.glass(hoop(0, 44, 54, 13), 'steel', FINE);
+  glass.forEach((metal, i) =>
+    pen
+      .at(0, 44, {turn: 32 - i * 32})
+      .glass(
+        join(hoop(0, 72, 25, 13), rod('0,96 0,204', 15), box(0, 164, 34, 15), box(0, 188, 34, 15), box(0, 164, 18, 36)),
+        metal,
+        FINE,
+      ),
+  );
 }

@@ -1,8 +1,10 @@
 // The tools of workshop and field.
-import {join, minus, rod, rods, within} from '../../../engine/cut.js';
+import {join, minus, rod} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {bothSides, box, curve, range, symmetric} from '../../../engine/shapes.js';
-import {BRIGHT, DEEP, FINE, beads, hoop, paned, points, slab} from '../../shared/ornaments.js';
+import {bothSides, oval, range, symmetric, taper} from '../../../engine/shapes.js';
+import {BRIGHT, DEEP, FINE, beads, hoop, paned, slab} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
+import {levels} from '../../shared/scenery.js';
 import {fish} from '../animals/water.js';
 
 function haft(pen, top, bottom) {
@@ -26,15 +28,6 @@ export function mallet(pen) {
 export function axe(pen, {length = 100}) {
   haft(pen, -176, length);
   pen.glass('-24,-160! 30,-160 82,-186! 98,-132 82,-78! 30,-112 -24,-114!', 'steel', paned('62,-186 76,-132 62,-80'));
-}
-
-export function pickaxe(pen) {
-  haft(pen, -160, 130);
-  pen.glass(
-    '-84,-156! 0,-166 60,-152 116,-112! 50,-128 0,-132 -80,-120!',
-    'steel',
-    paned('-18,-170 -18,-120', '18,-170 18,-120'),
-  );
 }
 
 export function saw(pen) {
@@ -100,12 +93,6 @@ export function anvil(pen) {
     .lines(['-90,-110 36,-110'], 7, shade('white'));
 }
 
-export function woodenLadder(pen, {glass = 'tan', rungs = 5}) {
-  const reach = rungs * 30;
-  range(rungs).forEach(i => pen.glass(box(-46, i * 60 - reach + 21, 92, 18), glass, DEEP));
-  [-48, 48].forEach(x => pen.glass(rod(`${x},${-reach} ${x},${reach}`, 20), glass, BRIGHT));
-}
-
 export function scissors(pen) {
   for (const flip of [false, true]) {
     const half = pen.at(0, 0, {flip, turn: 22});
@@ -115,15 +102,20 @@ export function scissors(pen) {
   beads(pen, [[0, 0]], 7, 'gold');
 }
 
-export function fishingNet(pen, {glass = 'teal', full = true}) {
-  const bag = '-24,0! -90,80 -116,170 0,236 116,170 90,80 24,0!';
-  pen.glass(bag, glass, DEEP);
-  if (full)
-    points('4,84 -44,140 48,146 0,192').forEach(([x, y], i) =>
-      fish(pen.at(x, y, {scale: 0.52, flip: i % 2 === 1, turn: -14}), {glass: i % 3 ? 'steel' : 'orange'}),
-    );
-  pen.glass(within(rods(bothSides(range(8).map(i => `${i * 56 - 330},0 ${i * 56 - 110},250`)), 5), bag), 'cream', {
-    lead: 1.5,
-  });
-  pen.glass(rod(curve(bag, true), 10), 'tan', FINE);
+export function bambooFishingRod(pen, {glass = 'tan', caught = 'orange'}) {
+  const joints = range(6).map(i => `-30,${50 - i * 72} 80,${56 - i * 72}`);
+  pen.glass(rod('82,-366 84,-170', 6), 'white', {lead: 2.5});
+  pen.glass(taper('0,130 0,-80 22,-260 84,-370', 26, 12), glass, paned(...joints));
+  pen.glass(oval(83, -262, 15, 21), (x, y) => (y < -262 ? 'ruby' : 'white'), {lead: 3.5, cuts: ['60,-262 110,-262']});
+  fish(pen.at(84, -132, {turn: -90, scale: 0.8}), {glass: caught, fins: 'ruby'});
+}
+
+/** Gripped by the shaft, with its blade to the soil. */
+export function gardenHoe(pen, {glass = 'tan'}) {
+  pen.glass(rod('0,-300 0,110', 22), glass, paned(...levels([-160])));
+  pen.glass(rod('0,110 -2,138 -22,146 -36,164', 14), 'steel', DEEP);
+  pen.glass(slab(-15, 84, 30, 40), 'steel', DEEP);
+  pen
+    .at(-36, 162, {turn: 10})
+    .glass(symmetric('0,0 50,0! 60,62! 0,62'), 'steel', {...paned('-70,46 70,46'), tone: (x, y) => y / 60});
 }

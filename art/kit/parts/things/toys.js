@@ -1,8 +1,9 @@
 // Toys and sport.
 import {rod} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {along, oval, polar, range, spokes, star} from '../../../engine/shapes.js';
-import {BRIGHT, FINE, paned, points} from '../../shared/ornaments.js';
+import {oval, polar, range, spokes, star} from '../../../engine/shapes.js';
+import {BRIGHT, FINE, paned} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
 
 export function football(pen) {
   const patch = (x, y) => range(5).map(i => polar(x, y, 26, i * 72));
@@ -27,18 +28,24 @@ export function jugglingBalls(pen, {glass = ['ruby', 'gold', 'green']}) {
   );
 }
 
-export function kite(pen) {
-  const tail = '0,90 -20,140 14,184 -8,230';
-  pen.glass(rod(tail, 6), 'cream', {lead: 3});
-  along(tail, 50).forEach(([x, y]) => pen.at(x, y).glass(points('-22,-13 0,-3 22,-13 22,13 0,3 -22,13'), 'rose', FINE));
-  pen.glass(
-    points('0,-110 76,-34 0,96 -76,-34'),
-    (x, y) => (x * (y + 34) > 0 ? 'ruby' : 'gold'),
-    paned('0,-120 0,100', '-80,-34 80,-34'),
-  );
-}
-
 export function paperBoat(pen, {glass = 'white'}) {
   pen.glass(points('0,-136 66,-40 -66,-40'), glass, paned('0,-140 0,-30'));
   pen.glass(points('-124,-76 0,-50 124,-76 72,0 -72,0'), glass, paned('-76,2 0,-52! 76,2'));
+}
+
+/** A paper boat with violets for passengers; the origin is the middle of its keel. */
+export function violetBoat(pen, {glass = 'violet'}, drawPart) {
+  [-52, 52].forEach(turn => drawPart(pen, {part: 'leaf', at: [turn * 1.3, -74], turn, glass: 'lime'}));
+  const blooms = points('-70,-112 70,-112 -30,-160 34,-164');
+  blooms.forEach(([x, y]) => pen.glass(rod(`${x * 0.6},-50 ${x},${y}`, 8), 'green', FINE));
+  drawPart(pen, {part: 'paperBoat'});
+  blooms.forEach(([x, y]) => {
+    range(5).forEach(i =>
+      pen
+        .at(x, y, {turn: i * 72 + 36})
+        .glass(oval(0, -19, 14, 18), glass, {lead: 3.5, tone: i % 2 ? 0.5 : 0.95})
+        .lines(['0,-6 0,-24'], 2.5, shade('white'), 0.7),
+    );
+    pen.glass(oval(x, y, 8), 'gold', {lead: 3});
+  });
 }

@@ -1,8 +1,10 @@
 // Boats and ships, with the origin at the middle of the keel unless noted.
-import {join, rod, rods, scallop} from '../../../engine/cut.js';
+import {join, rod, rods, scallop, within} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {along, bothSides, box, oval, range, symmetric} from '../../../engine/shapes.js';
-import {corners, spaced, streamer, uprights} from '../../shared/scenery.js';
+import {BRIGHT, FINE, paned, slab} from '../../shared/ornaments.js';
+import {points} from '../../shared/points.js';
+import {spaced, streamer, uprights} from '../../shared/scenery.js';
 
 function planking(pen, outline, glass, heights) {
   return pen.glass(outline, glass, {
@@ -59,7 +61,7 @@ export function steamship(pen, {glass = 'black', funnels = 'ruby'}) {
       .glass(box(-17, -76, 34, 80), funnels, {lead: 5, tone: 0.4})
       .wash(box(-20, -76, 40, 18), shade('black'));
   }
-  for (const [y, count] of corners('-124,6 -96,9'))
+  for (const [y, count] of points('-124,6 -96,9'))
     pen.glass(box(-count * 12, y, count * 24, 32), 'white', {lead: 5}).dots(
       spaced(count, 22).map(x => [x, y + 14]),
       5.5,
@@ -147,4 +149,27 @@ export function hull(pen, {glass = 'brown', portholes = 3}) {
   const rail = '-304,-70 -180,-2 0,14 180,-2 304,-70';
   pen.glass(rod(rail, 26), 'gold', {lead: 6}).dots(along(rail, 30), 4, shade('ruby'));
   range(portholes).forEach(i => pen.glass(oval((i - (portholes - 1) / 2) * 118, 78, 21), 'light', {lead: 8}));
+}
+
+export function gondola(pen, {glass = 'black', seat = 'ruby'}) {
+  pen.glass(slab(-36, -78, 62, 50, 16), seat, BRIGHT);
+  pen.glass(rods(['124,-104 150,-104', '122,-86 148,-86', '120,-66 124,-124 146,-128'], 11), 'silver', FINE);
+  pen
+    .glass('-144,-104! -100,-54 0,-40 88,-52 126,-92! 108,-26 60,0! -70,0! -120,-36', glass, BRIGHT)
+    .lines(['-112,-46 0,-24 104,-44'], 7, shade('gold'), 1);
+  pen.glass(rod('-56,-110 -100,10', 10), 'tan', FINE);
+}
+
+export function nileSailboat(pen, {glass = 'brown', sail = 'cream', trim = 'ruby'}) {
+  const planks = '-132,-92! -84,-60 0,-52 84,-62 136,-104! 106,-30 60,0! -64,0! -108,-30';
+  const gunwale = '-132,-88 -84,-54 0,-46 84,-56 136,-100';
+  pen.glass(rod('6,-50 6,-262', 13), 'chestnut', FINE);
+  pen.glass(
+    '-84,-380! 112,-126! 10,-104 -98,-108! -68,-230',
+    sail,
+    paned('-50,-350 -30,-220 -44,-90', '-4,-290 16,-190 12,-90', '44,-230 62,-160 62,-90'),
+  );
+  pen.glass(rod('-90,-388 120,-116', 12), 'tan', FINE);
+  pen.glass(planks, glass, paned('-130,-44 0,-20 130,-46'));
+  pen.glass(within(rod(gunwale, 26), planks), trim, BRIGHT).dots(along(gunwale, 22), 4, shade('light'));
 }

@@ -1,7 +1,8 @@
 // Arm poses, written for the arm on the right of the picture and mirrored for the left.
 // `across` replaces the mirror image where both arms should go the way the figure faces.
 import {distance} from '../../../engine/shapes.js';
-import {lookUp, points} from '../options.js';
+import {lookUp} from '../options.js';
+import {points} from '../../shared/points.js';
 
 const SHOULDER = [104, 70];
 const [UPPER_ARM, FOREARM] = [176, 150];
@@ -15,7 +16,7 @@ function arm(joints, hand, turn, extras) {
 }
 const flip = true;
 
-export const POSES = {
+const POSES = {
   hang: arm('142,240 146,384', 'rest', 184, {flip}),
   hip: arm('222,214 140,322', 'fist', 232, {flip}),
   lap: arm('146,250 84,366', 'rest', 244, {flip}),

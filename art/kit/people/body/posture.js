@@ -1,5 +1,6 @@
 // Bends that give the one upright body its build, age and stance, whatever it wears.
-import {lookUp, points} from '../options.js';
+import {lookUp} from '../options.js';
+import {points} from '../../shared/points.js';
 import {STANCES} from './stances.js';
 
 const [WAIST, HIPS, HEM] = [330, 420, 840];

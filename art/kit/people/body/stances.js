@@ -1,7 +1,7 @@
 // Whole-body stances, all facing right. The origin is the base of the neck and the waist is at y 330.
 // `back`, `middle` and `front` trace a long skirt in five steps from below the waist to the hem.
 // A leg is "hip knee ankle" with the turn of its foot; the far leg comes first.
-import {points} from '../options.js';
+import {points} from '../../shared/points.js';
 
 const leg = (joints, turn = 0, flip = false) => ({joints: points(joints), turn, flip});
 

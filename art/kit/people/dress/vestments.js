@@ -3,7 +3,8 @@ import {scallop, within} from '../../../engine/cut.js';
 import {LEAD, shade} from '../../../engine/palette.js';
 import {along, bothSides, symmetric, taper} from '../../../engine/shapes.js';
 import {braid, buttons, crossShape, drape, edging, pair, patch} from '../cloth.js';
-import {outfit, points} from '../options.js';
+import {outfit} from '../options.js';
+import {points} from '../../shared/points.js';
 import {bodyCut, hemLine, shift, standingCollar} from './patterns.js';
 
 function romanCollar(pen, {glass}) {

@@ -3,7 +3,7 @@ import {grow, join, scallop} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {along, bothSides, oval, petal, symmetric, taper} from '../../../engine/shapes.js';
 import {braid, crossShape, jewels, pair, patch} from '../cloth.js';
-import {points} from '../options.js';
+import {points} from '../../shared/points.js';
 
 const BROW_LINE = '-88,-66 0,-78 88,-66';
 const GARLAND = '-96,-40 -60,-84 0,-98 60,-84 96,-40';

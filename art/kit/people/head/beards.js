@@ -7,7 +7,8 @@ import {MOODS} from './moods.js';
 import {mouth} from './mouth.js';
 import {INK, placer} from './placing.js';
 import {faceOutline, facingPen, landmarks, turnHair} from './skull.js';
-import {choose, traitsOf} from './traits.js';
+import {lookUp} from '../options.js';
+import {traitsOf} from './traits.js';
 
 // Half of each moustache, measured from the middle of the mouth.
 const NEAT = '0,-15! 13,-17 27,-14 37,-4! 18,-6 0,-7!';
@@ -94,7 +95,7 @@ export function stubble(surface, traits) {
 
 export function beard(pen, name, hairGlass, look) {
   const traits = traitsOf(look);
-  const style = choose(BEARDS, 'beard', name);
+  const style = lookUp(BEARDS, name, 'beard');
   const glass = traits.beardGlass ?? hairGlass ?? traits.hairGlass;
   const head = facingPen(pen, traits);
   const strands = bothSides(style.strands ?? []).map(hanging(traits));
@@ -109,11 +110,11 @@ export function beard(pen, name, hairGlass, look) {
   surface.wash(shape('-31,-8! 0,-8 31,-8! 24,12 0,20 -24,12'), shade(traits.skin, 0.1));
   halves(style.whiskers ?? NEAT).forEach(half => surface.wash(half, shade(glass, 0.35)));
   surface.lines(strokes(...bothSides(['4,-11 18,-10 34,-3'])), 2, INK, 0.3);
-  mouth(surface, traits, choose(MOODS, 'mood', traits.mood));
+  mouth(surface, traits, lookUp(MOODS, traits.mood, 'mood'));
 }
 
 /** The heavy lead round the outside of a beard, laid before the face so the cheek line stays fine. */
 export function beardLead(pen, traits) {
-  const style = choose(BEARDS, 'beard', traits.beard);
+  const style = lookUp(BEARDS, traits.beard, 'beard');
   if (style.full) facingPen(pen, traits).glass(fullOutline(style, traits), traits.hairGlass, {lead: 8});
 }

@@ -3,7 +3,7 @@ import {minus, within} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
 import {oval, ribbon} from '../../../engine/shapes.js';
 import {INK, placer} from './placing.js';
-import {choose} from './traits.js';
+import {lookUp} from '../options.js';
 
 const EYES = {
   almond: {half: 18, top: 10.5, bottom: 7, slant: 2, fold: 6},
@@ -68,7 +68,7 @@ function openEye(surface, {shape, strokes}, side, form, traits, mood) {
 }
 
 function brow(surface, {strokes}, form, traits, mood) {
-  const style = choose(BROWS, 'brows', traits.brows);
+  const style = lookUp(BROWS, traits.brows, 'brows');
   const [inner, middle, outer] = [0, 1, 2].map(i => (form.browDrop ?? 0) - style[i] - (mood.brow?.[i] ?? 0));
   const width = traits.brow ?? style[3] * traits.browWeight;
   const [line] = strokes(`-18,${inner} 5,${middle} 24,${outer}`);
@@ -79,7 +79,7 @@ function brow(surface, {strokes}, form, traits, mood) {
 }
 
 function spectacles(surface, lenses, traits) {
-  const rim = shade(choose(SPECTACLES, 'spectacles', traits.spectacles), -1);
+  const rim = shade(lookUp(SPECTACLES, traits.spectacles, 'spectacles'), -1);
   for (const {x, y, squeeze} of lenses) {
     const lens = radius => oval(x, y + 2, radius * squeeze, radius * 0.88);
     surface.feature(minus(lens(27.4), lens(23.2)), INK).wash(minus(lens(26.5), lens(24)), rim);
@@ -100,7 +100,7 @@ function spectacles(surface, lenses, traits) {
 
 export function eyes(surface, traits, mood) {
   const {swing, eyeSize, wrinkles, skin} = traits;
-  const form = choose(EYES, 'eyes', traits.eyes);
+  const form = lookUp(EYES, traits.eyes, 'eyes');
   const shut = mood.shut ?? form.shut;
   const pair = [-1, 1].map(side => ({
     side,

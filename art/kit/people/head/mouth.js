@@ -3,7 +3,7 @@ import {within} from '../../../engine/cut.js';
 import {oval} from '../../../engine/shapes.js';
 import {INK, placer} from './placing.js';
 import {landmarks} from './skull.js';
-import {choose} from './traits.js';
+import {lookUp} from '../options.js';
 
 const LIPS = {
   medium: {half: 22, upper: 5, lower: 8.5},
@@ -33,7 +33,7 @@ const MOUTHS = {
 const LIP_COLOURS = {skinEbony: '#8a3a3a', skinDeep: '#96393a', skinBrown: '#ac4842', skinCopper: '#b34a42'};
 
 export function mouth(surface, traits, mood) {
-  const lips = choose(LIPS, 'lips', traits.lips);
+  const lips = lookUp(LIPS, traits.lips, 'lips');
   const {width, curl, gap = 0, round, teeth} = MOUTHS[mood.mouth];
   const [x, y] = landmarks(traits).mouth;
   const {shape, strokes} = placer([x, y + curl * 0.2 - gap * 0.22], 1 - traits.swing * 0.14);

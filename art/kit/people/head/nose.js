@@ -3,7 +3,7 @@ import {shade} from '../../../engine/palette.js';
 import {oval} from '../../../engine/shapes.js';
 import {INK, placer} from './placing.js';
 import {landmarks} from './skull.js';
-import {choose} from './traits.js';
+import {lookUp} from '../options.js';
 
 const NOSES = {
   straight: {height: 50, half: 12, hump: 0, tip: 3},
@@ -16,7 +16,7 @@ const NOSES = {
 };
 
 export function nose(surface, traits) {
-  const {height, half, hump, tip, bridgeless} = choose(NOSES, 'nose', traits.nose);
+  const {height, half, hump, tip, bridgeless} = lookUp(NOSES, traits.nose, 'nose');
   const {swing, skin, noseSize} = traits;
   const {shape, strokes} = placer(
     landmarks(traits).nose,

@@ -1,6 +1,6 @@
 // Face outlines, and the bends that turn a head drawn from the front to three-quarters.
 import {symmetric} from '../../../engine/shapes.js';
-import {choose} from './traits.js';
+import {lookUp} from '../options.js';
 
 const CROWN = '0,-102 34,-94 62,-70';
 const FACES = {
@@ -31,7 +31,7 @@ export const turnHair =
   ([x, y]) => [x + swing * 30 * depth(x / (x < 0 ? 96 : 80), y / 122), y];
 
 export function faceOutline(traits) {
-  return symmetric(`${CROWN} ${choose(FACES, 'face', traits.face)}`)
+  return symmetric(`${CROWN} ${lookUp(FACES, traits.face, 'face')}`)
     .map(([x, y]) => (y > 0 ? [x * (1 - (traits.jawTaper * y) / 100), y * traits.chin] : [x, y]))
     .map(turnFace(traits));
 }
