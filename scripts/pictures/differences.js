@@ -2,7 +2,8 @@
 // It is a step of build.js, and also runs alone.
 import {listRecipes, readRecipe} from '../../art/recipes.js';
 import {publish, writeAsset} from './assets.js';
-import {refresh} from './refresh.js';
+import {openManifest} from './manifest.js';
+import {refreshRecipes} from './refresh.js';
 
 const FOLDER = 'assets/differences';
 
@@ -13,9 +14,10 @@ export async function buildDifferences() {
     ({collection, file}) =>
       collection === 'stories' && readRecipe(file).differences,
   );
-  const entries = await refresh({
+  const entries = await refreshRecipes({
     kind: 'differences',
-    manifest: 'art/differencesManifest.json',
+    manifest: openManifest('art/differencesManifest.json'),
+    section: 'pages',
     recipes,
     filesOf,
   });

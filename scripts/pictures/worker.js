@@ -25,14 +25,14 @@ function asSeen(key, value) {
 }
 
 const RENDERERS = {
-  async pictures({file, renders, lastGeometry}) {
-    const recipe = readRecipe(file);
+  async pictures({lastGeometry, ...listed}) {
+    const recipe = readRecipe(listed.file);
     const pieces = compose(recipe);
     const geometry = hashOf([LEAD, pieces], asSeen);
     const drawn = geometry !== lastGeometry;
     if (drawn) {
       const png = await glassPng(pieces);
-      for (const render of renders) {
+      for (const render of rendersOf(listed)) {
         writeAsset(render.file, await pictureWebp(png, render));
       }
     }
@@ -53,7 +53,7 @@ const RENDERERS = {
     return {entry: {recipe: hashOf(recipe), geometry}, drawn};
   },
 
-  async differences({renders: [render], lastGeometry, ...listed}) {
+  async differences({files: [render], lastGeometry, ...listed}) {
     const recipe = readRecipe(listed.file);
     const {pieces, spots} = changedPicture(recipe);
     const geometry = hashOf([rendererHash(), LEAD, pieces], asSeen);
