@@ -11,14 +11,14 @@ import Pauses from './pages/Pauses/Pauses';
 export default function App({services}) {
   return (
     <ServicesContext value={services}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <Store>
+      <Store>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <Pauses>
             <PageStack />
           </Pauses>
           <Notices />
-        </Store>
-      </SafeAreaProvider>
+        </SafeAreaProvider>
+      </Store>
     </ServicesContext>
   );
 }

@@ -38,6 +38,14 @@ module.exports = (env, {mode}) => ({
     new DefinePlugin({__DEV__: mode === 'development'}),
   ],
   ignoreWarnings: [/expo-font|vector-icons\/get-image/],
+  // Chromium compiles slowly inside one giant scope, and re-reads the whole
+  // entry script for a stack trace, so the modules stay out of both.
+  optimization: {
+    concatenateModules: false,
+    splitChunks: {
+      cacheGroups: {modules: {chunks: 'all', enforce: true, name: 'modules'}},
+    },
+  },
   performance: false,
   stats: 'errors-warnings',
   devServer: {host: '127.0.0.1', port: process.env.PORT ?? 5200},

@@ -6,13 +6,13 @@ import BrowserStandIn from './BrowserStandIn';
 import {addFonts} from './fonts';
 import {servicesAskedFor} from './options';
 
-addFonts();
-AppRegistry.registerComponent('Lucerna', () => App);
-servicesAskedFor(new URLSearchParams(location.search)).then(asked =>
+servicesAskedFor(new URLSearchParams(location.search)).then(asked => {
+  addFonts();
+  AppRegistry.registerComponent('Lucerna', () => App);
   AppRegistry.runApplication('Lucerna', {
     rootTag: document.getElementById('root'),
     initialProps: {
       services: {...deviceServices, Browser: BrowserStandIn, ...asked},
     },
-  }),
-);
+  });
+});

@@ -1,6 +1,8 @@
+import {library} from '../data/Library';
 import {encode} from '../data/Repository/format';
 import {KEYS} from '../data/Repository/keys';
 import {addDays, dayOf} from '../logic/days';
+import {feastOn} from '../logic/feastDays';
 import {hashPin} from '../logic/pin';
 import {addUse, endStretch, MINUTE_MS} from '../logic/screenTime';
 import {progressAfter} from '../test/helpers/childhood';
@@ -23,6 +25,8 @@ export function storedTextsFor(scenario, locale, now) {
   }
   const {days, minutesToday = 0, ...limits} = SCENARIOS[scenario];
   const progress = progressAfter(days, now);
+  // However long the child has read, one star is still waiting.
+  delete progress.stars[library.saintIdsOn(feastOn(dayOf(now)))[0]];
   const usage = addUse(
     endStretch(progress.usage),
     dayOf(now),

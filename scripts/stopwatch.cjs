@@ -50,22 +50,28 @@ function installStopwatch() {
     }
   }
 
+  async function time(id, shows) {
+    if (!find(id)) {
+      await changed(() => find(id));
+    }
+    const element = find(id);
+    const done = changed(() => !shows || find(shows));
+    const start = performance.now();
+    press(element);
+    return (await done) - start;
+  }
+
   window.stopwatch = {
     has: id => Boolean(find(id)),
     started: changed(() => find('today.verse.text') ?? find('first')).then(
       time => time - window.entryTime,
     ),
     /** Milliseconds from pressing `id` until `shows` is painted, or else until any change is. */
-    async time(id, shows) {
-      if (!find(id)) {
-        await changed(() => find(id));
-      }
-      const element = find(id);
-      const done = changed(() => !shows || find(shows));
-      const start = performance.now();
-      press(element);
-      return (await done) - start;
-    },
+    time: (id, shows) =>
+      new Promise((resolve, reject) => {
+        setTimeout(reject, 15000, new Error(`Pressing "${id}" led nowhere`));
+        time(id, shows).then(resolve);
+      }),
   };
 }
 

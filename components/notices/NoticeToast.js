@@ -30,21 +30,9 @@ function wordsFor({kind, ids}, {t, locale}) {
     : t(`notices.${kind}`);
 }
 
-export default function NoticeToast({notice}) {
-  const {clock} = useServices();
-  const {dismissNotice, retrySave} = useActions();
-  const {top} = useSafeAreaInsets();
-  const words = wordsFor(notice, useLanguage());
-  const {kind, ids} = notice;
-  const canRetry = kind === 'saveFailed';
-
-  useEffect(() => {
-    Toast.show({type: 'notice'});
-    AccessibilityInfo.announceForAccessibility(words);
-    return clock.schedule(() => dismissNotice(kind), canRetry ? 10000 : 4000);
-  }, [clock, dismissNotice, kind, words, canRetry]);
-
-  const card = (
+function NoticeCard({kind, ids, words, canRetry}) {
+  const {retrySave} = useActions();
+  return (
     <Card
       colour="vellum"
       onPress={canRetry ? retrySave : undefined}
@@ -60,12 +48,29 @@ export default function NoticeToast({notice}) {
       </Copy>
     </Card>
   );
-  const looks = {notice: () => card};
+}
+
+const LOOKS = {notice: ({props}) => props.words && <NoticeCard {...props} />};
+
+export default function NoticeToast({notice}) {
+  const {clock} = useServices();
+  const {dismissNotice} = useActions();
+  const {top} = useSafeAreaInsets();
+  const words = wordsFor(notice, useLanguage());
+  const {kind, ids} = notice;
+  const canRetry = kind === 'saveFailed';
+
+  useEffect(() => {
+    Toast.show({type: 'notice', props: {kind, ids, words, canRetry}});
+    AccessibilityInfo.announceForAccessibility(words);
+    return clock.schedule(() => dismissNotice(kind), canRetry ? 10000 : 4000);
+  }, [clock, dismissNotice, kind, ids, words, canRetry]);
+
   return (
     <View style={[arrange.backdrop, canRetry && styles.takesTaps]}>
       <Toast
         autoHide={false}
-        config={looks}
+        config={LOOKS}
         swipeable={false}
         topOffset={top + BELOW_HEADER}
         type="notice"

@@ -1,12 +1,15 @@
 import {I18n} from 'i18n-js';
 import moment from 'moment';
-import 'moment/locale/es';
-import 'moment/locale/fr';
 
 const TRANSLATIONS = {
   en: () => require('./translations/en.json'),
   fr: () => require('./translations/fr.json'),
   es: () => require('./translations/es.json'),
+};
+
+const DATE_NAMES = {
+  fr: () => require('moment/locale/fr'),
+  es: () => require('moment/locale/es'),
 };
 
 export const LOCALES = Object.keys(TRANSLATIONS);
@@ -18,6 +21,7 @@ const LEAP_YEAR = 2028;
 export const capitalise = text => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function languageFor(locale) {
+  DATE_NAMES[locale]?.();
   const i18n = new I18n(
     {[locale]: TRANSLATIONS[locale]()},
     {locale, missingBehavior: 'error'},

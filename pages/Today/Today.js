@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import QuietButton from '../../components/buttons/QuietButton';
+import AfterFirstFrame from '../../components/layout/AfterFirstFrame';
 import Column from '../../components/layout/Column';
 import Page from '../../components/layout/Page';
 import {useScreen} from '../../components/layout/useScreen';
@@ -46,12 +47,14 @@ export default function Today({navigation}) {
             {isWide && <WalkCard testID="today.walk" />}
           </View>
         </View>
-        <Tiles />
-        <QuietButton
-          onPress={() => navigation.navigate('About')}
-          testID="today.about"
-          text={t('about.title')}
-        />
+        <AfterFirstFrame>
+          <Tiles />
+          <QuietButton
+            onPress={() => navigation.navigate('About')}
+            testID="today.about"
+            text={t('about.title')}
+          />
+        </AfterFirstFrame>
       </Column>
     </Page>
   );
