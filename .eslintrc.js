@@ -23,7 +23,7 @@ const MAY_IMPORT = {
   scripts: [...APP, 'art'],
   test: [...APP, 'art', 'scripts'],
   dev: [...APP, 'test'],
-  e2e: [...APP, 'test', 'scripts'],
+  e2e: [...APP, 'test', 'scripts', 'dev'],
 };
 
 const zones = Object.entries(MAY_IMPORT).map(([target, allowed]) => ({
@@ -93,6 +93,7 @@ module.exports = {
         ],
       },
     },
+    {files: ['*.cjs'], parserOptions: {ecmaVersion: 'latest'}},
     {files: ['art/**'], rules: {curly: 'off', 'no-bitwise': 'off'}},
     {files: ['art/**', 'scripts/**', 'test/**'], env: {node: true}},
     {files: ['dev/**', 'e2e/**', 'scripts/**'], env: {browser: true}},

@@ -11,7 +11,7 @@ const DICTIONARIES = {
 };
 const AFFIXES = /^(?:[cdjlmnst]|qu|jusqu|lorsqu|puisqu)’|’s?$/gi;
 
-// accepted/ lists the names and Church words that each dictionary lacks.
+// accepted/ lists the names, Church words and correct inflections that each dictionary lacks.
 test.each(Object.entries(DICTIONARIES))(
   '%s is spelt as %s has it',
   async (locale, name) => {
