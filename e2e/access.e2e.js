@@ -7,7 +7,7 @@ const LOCALES = ['en', 'fr', 'es'];
 const CONTROLS =
   '[role=button], [role=radio], [role=switch], [role=checkbox], input';
 /** These are as large as the screen allows. */
-const GRID_CELLS = /^(calendar\.day|colouring\.region)/;
+const GRID_CELLS = /^(calendar\.day|colouring\.region|search\.cell|gap\.)/;
 
 const smallControls = controls =>
   controls

@@ -49,8 +49,8 @@ test('the Sign of the Cross is traced in one stroke', async ({app, page}) => {
   const words = {
     forehead: 'Father',
     chest: 'Son',
-    'left-shoulder': 'Holy Spirit',
-    'right-shoulder': 'Amen',
+    'left-shoulder': 'Holy',
+    'right-shoulder': 'Spirit. Amen',
   };
   for (const [id, word] of Object.entries(words)) {
     const {x, y} = await app.centreOf(`place.${id}`);

@@ -50,7 +50,7 @@ function installStopwatch() {
     }
   }
 
-  async function time(id, shows) {
+  async function measure(id, shows) {
     if (!find(id)) {
       await changed(() => find(id));
     }
@@ -70,7 +70,7 @@ function installStopwatch() {
     time: (id, shows) =>
       new Promise((resolve, reject) => {
         setTimeout(reject, 15000, new Error(`Pressing "${id}" led nowhere`));
-        time(id, shows).then(resolve);
+        measure(id, shows).then(resolve);
       }),
   };
 }

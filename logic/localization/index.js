@@ -32,11 +32,14 @@ export function languageFor(locale) {
     count < 2 ? 'one' : 'other',
   ]);
 
-  const t = (key, values) => i18n.t(key, values);
+  // Grids ask for the same plain phrase once per cell.
+  const phrases = {};
+  const t = (key, values) =>
+    values ? i18n.t(key, values) : (phrases[key] ??= i18n.t(key));
   /** `style` names a pattern under `dates` in the translations. */
   const formatDate = (day, style) =>
     moment
-      .utc(day)
+      .utc(Date.parse(day))
       .locale(locale)
       .format(t(`dates.${style}`));
   const formatFeast = (feast, style = 'feast') =>

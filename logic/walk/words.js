@@ -2,7 +2,7 @@
 const phrasesOf = text =>
   (text.includes('\n') ? text : text.replaceAll(', ', ',\n')).split('\n');
 
-const LAST_WORD = /[ -]([^ -]+)$/;
+const LAST_WORD = /[^ -]+$/;
 
 /** The Sign of the Cross `holds` its last word back for the second shoulder, which `finishes` it. */
 function quote(
@@ -15,8 +15,8 @@ function quote(
   const words = phrase ? phrasesOf(text)[phrase - 1] : text;
   if (lastWord) {
     return lastWord === 'holds'
-      ? words.replace(LAST_WORD, '…')
-      : `…${words.match(LAST_WORD)[1]} ${response.answer[locale]}`;
+      ? words.replace(LAST_WORD, '').trim()
+      : `${words.match(LAST_WORD)[0]} ${response.answer[locale]}`;
   }
   return trailsOff ? words.replace(/,$/, '…') : words;
 }
@@ -40,6 +40,13 @@ export function activityIn(locale, activity, responses) {
   }
   return read(activity);
 }
+
+/** What has been said at these spots of a trace. French breaks at the hyphen of Saint-Esprit. */
+export const saidAt = spots =>
+  spots
+    .map(({says}) => says.name)
+    .join(' ')
+    .replace('- ', '-');
 
 /** At Mass the priest carries on where the Our Father's Amen would be. */
 export const withoutAmen = prayer => prayer.replace(/\s+Am[eé]n\.$/, '');

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import PillButton from '../../components/buttons/PillButton';
 import QuietButton from '../../components/buttons/QuietButton';
 import RoundButton from '../../components/buttons/RoundButton';
+import AfterFirstFrame from '../../components/layout/AfterFirstFrame';
 import {useHasLargeText} from '../../components/layout/useScreen';
 import Picture from '../../components/pictures/Picture';
 import Life from '../../components/readers/Life';
@@ -25,28 +26,30 @@ export function SaintStory({saint, companion, stories, show}) {
         story={saint.story}
         testID="saint"
       />
-      {companion && (
-        <SaintRow
-          colour="honey"
-          heading={t('saint.sameDay')}
-          onOpen={show}
-          saint={companion}
-          testID="saint.companion"
-        />
-      )}
-      {stories.length > 0 && (
-        <Copy role="heading" variant="name">
-          {t('common.inTheBible')}
-        </Copy>
-      )}
-      {stories.map(story => (
-        <StoryRow
-          colour="honey"
-          key={story.id}
-          story={story}
-          testID={`saint.bible.${story.id}`}
-        />
-      ))}
+      <AfterFirstFrame>
+        {companion && (
+          <SaintRow
+            colour="honey"
+            heading={t('saint.sameDay')}
+            onOpen={show}
+            saint={companion}
+            testID="saint.companion"
+          />
+        )}
+        {stories.length > 0 && (
+          <Copy role="heading" variant="name">
+            {t('common.inTheBible')}
+          </Copy>
+        )}
+        {stories.map(story => (
+          <StoryRow
+            colour="honey"
+            key={story.id}
+            story={story}
+            testID={`saint.bible.${story.id}`}
+          />
+        ))}
+      </AfterFirstFrame>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import AfterFirstFrame from '../../components/layout/AfterFirstFrame';
 import Card from '../../components/layout/Card';
 import Column from '../../components/layout/Column';
 import MonthStepper from '../../components/saints/MonthStepper';
@@ -79,16 +80,18 @@ export default function Calendar({bar, feast, onChoose}) {
           )}
         </View>
       </Card>
-      {library.saintsOn(feast).map(saint => (
-        <SaintRow
-          colour="vellum"
-          key={saint.id}
-          onOpen={openSaint}
-          pictureWidth={88}
-          saint={saint}
-          testID={`calendar.saint.${saint.id}`}
-        />
-      ))}
+      <AfterFirstFrame>
+        {library.saintsOn(feast).map(saint => (
+          <SaintRow
+            colour="vellum"
+            key={saint.id}
+            onOpen={openSaint}
+            pictureWidth={88}
+            saint={saint}
+            testID={`calendar.saint.${saint.id}`}
+          />
+        ))}
+      </AfterFirstFrame>
     </Column>
   );
 }

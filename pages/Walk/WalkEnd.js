@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import PillButton from '../../components/buttons/PillButton';
+import AfterFirstFrame from '../../components/layout/AfterFirstFrame';
 import Card from '../../components/layout/Card';
 import Page from '../../components/layout/Page';
 import {useHasLargeText, useScreen} from '../../components/layout/useScreen';
@@ -82,12 +83,14 @@ export default function WalkEnd({navigation}) {
             {t(isWhole ? 'walk.window.whole' : 'walk.window.about')}
           </Copy>
         </View>
-        {chapters.map(chapter => (
-          <ChapterLine {...chapter} key={chapter.id} />
-        ))}
-        <Card colour="honey">
-          <LampNote text={t('walk.window.firstCommunion')} />
-        </Card>
+        <AfterFirstFrame>
+          {chapters.map(chapter => (
+            <ChapterLine {...chapter} key={chapter.id} />
+          ))}
+          <Card colour="honey">
+            <LampNote text={t('walk.window.firstCommunion')} />
+          </Card>
+        </AfterFirstFrame>
       </Reader>
     </Page>
   );

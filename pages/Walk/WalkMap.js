@@ -1,5 +1,6 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import RoundButton from '../../components/buttons/RoundButton';
+import AfterFirstFrame from '../../components/layout/AfterFirstFrame';
 import Page from '../../components/layout/Page';
 import {useScreen} from '../../components/layout/useScreen';
 import {useStillness} from '../../components/layout/useStillness';
@@ -41,7 +42,9 @@ export default function WalkMap({navigation}) {
         <Garlands {...map} onOpen={open} placeId={place.id} />
         <View
           style={[arrange.stack, isWide ? styles.aside : {width: columnWidth}]}>
-          <Doors />
+          <AfterFirstFrame>
+            <Doors />
+          </AfterFirstFrame>
         </View>
       </ScrollView>
       <WalkOn onOpen={open} place={place} />

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import AfterFirstFrame from '../../components/layout/AfterFirstFrame';
 import Column from '../../components/layout/Column';
 import Page from '../../components/layout/Page';
 import {useHasLargeText} from '../../components/layout/useScreen';
@@ -41,7 +42,9 @@ export default function WalkStep({route}) {
           <Teaching onEnlarge={() => setIsLarge(true)} step={step} />
         )}
         <View style={[arrange.column, arrange.stack]}>
-          {isHandsOn ? <Afterwards step={step} /> : <AtMass step={step} />}
+          <AfterFirstFrame>
+            {isHandsOn ? <Afterwards step={step} /> : <AtMass step={step} />}
+          </AfterFirstFrame>
         </View>
       </Column>
       <WalkBar

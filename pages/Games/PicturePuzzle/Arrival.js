@@ -20,7 +20,7 @@ function Journey({from: {x, y, scale}, children}) {
     {scale: between(scale, 1)},
   ];
   return (
-    <Animated.View style={[arrange.fill, {transform}]}>
+    <Animated.View style={[arrange.backdrop, {transform}]}>
       {children}
     </Animated.View>
   );

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import Badge from '../../../components/dragging/Badge';
 import DragArea from '../../../components/dragging/DragArea';
 import DropSpot from '../../../components/dragging/DropSpot';
+import AfterFirstFrame from '../../../components/layout/AfterFirstFrame';
 import {arrange} from '../../../styles/arrange';
 import {palette} from '../../../styles/palette';
 import Arrival from './Arrival';
@@ -20,15 +21,17 @@ export default function Pieces({cut, pieces}) {
       isSwapping
       onDrop={swap}
       style={[arrange.fill, isPeeking && styles.unseen]}>
-      {loose.map(({piece, cell}) => (
-        <DropSpot
-          aria-hidden
-          id={piece}
-          key={cell}
-          style={[at(cell), styles.hollow]}
-          tabIndex={-1}
-        />
-      ))}
+      <AfterFirstFrame>
+        {loose.map(({piece, cell}) => (
+          <DropSpot
+            aria-hidden
+            id={piece}
+            key={cell}
+            style={[at(cell), styles.hollow]}
+            tabIndex={-1}
+          />
+        ))}
+      </AfterFirstFrame>
       {set.map(({piece}) => (
         <View key={piece} style={at(piece)} testID={`puzzle.set.${piece}`}>
           <Arrival cell={piece} cut={cut} lastSwap={lastSwap} piece={piece}>

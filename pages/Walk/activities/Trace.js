@@ -9,6 +9,7 @@ import Settle from '../../../components/dragging/Settle';
 import Emblem from '../../../components/pictures/Emblem';
 import {inRowsOf} from '../../../logic/lists';
 import {NOTHING_TRACED, traceTo} from '../../../logic/walk/activities';
+import {saidAt} from '../../../logic/walk/words';
 import {frameOf} from '../../../logic/walk/scenes';
 import {arrange} from '../../../styles/arrange';
 import {radius, target} from '../../../styles/measures';
@@ -93,13 +94,7 @@ export default function Trace(props) {
         <Guide
           hint={hasMissed ? next.hint : undefined}
           isComplete={!next}
-          note={
-            last &&
-            spots
-              .slice(0, count)
-              .map(({says}) => says.name)
-              .join(' ')
-          }
+          note={last && saidAt(spots.slice(0, count))}
           {...props}
         />
       </Panel>

@@ -10,7 +10,7 @@ import {
   withTouch,
 } from '../../../logic/walk/activities';
 import {frameOf} from '../../../logic/walk/scenes';
-import {activityIn} from '../../../logic/walk/words';
+import {activityIn, saidAt} from '../../../logic/walk/words';
 import {forAll} from '../../helpers/property';
 
 const activityOf = (id, locale = 'en') =>
@@ -83,11 +83,8 @@ test('any share feeds any family, but each thing has its own place on the altar'
 
 test.each(LOCALES)('phrases of the Mass add up to its words in %s', locale => {
   const {cue, answer} = library.get('responses', 'sign-of-the-cross');
-  const traced = activityOf('enter', locale).trace.spots.map(
-    ({says}) => says.name,
-  );
-  expect(traced.join(' ').replaceAll('…', '')).toBe(
-    `${cue[locale].replace('-', ' ')} ${answer[locale]}`,
+  expect(saidAt(activityOf('enter', locale).trace.spots)).toBe(
+    `${cue[locale]} ${answer[locale]}`,
   );
   const ordered = activityOf('great-amen', locale).cards.map(({name}) => name);
   expect(ordered.join('\n')).toBe(
@@ -110,6 +107,6 @@ test('the Sign of the Cross names the Holy Spirit across both shoulders', () => 
     activityIn(locale, activity, library.all('responses'))
       .trace.spots.slice(2)
       .map(({says}) => says.name);
-  expect(shoulders('en')).toEqual(['and of the Holy…', '…Spirit. Amen.']);
-  expect(shoulders('fr')).toEqual(['et du Saint…', '…Esprit. Amen.']);
+  expect(shoulders('en')).toEqual(['and of the Holy', 'Spirit. Amen.']);
+  expect(shoulders('fr')).toEqual(['et du Saint-', 'Esprit. Amen.']);
 });
