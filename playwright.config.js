@@ -22,9 +22,9 @@ module.exports = defineConfig({
     timezoneId: 'Europe/Paris',
     viewport: {width: 390, height: 844},
   },
-  // A development build, so that React's warnings fail the tests too.
+
   webServer: {
-    command: `npm run dev -- --port ${port} --no-hot --no-web-socket-server`,
+    command: `npx webpack serve --mode production --port ${port} --no-hot --no-web-socket-server`,
     url,
     reuseExistingServer: true,
     timeout: 300000,

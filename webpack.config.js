@@ -1,6 +1,7 @@
 // The browser preview. Phones are bundled by Metro.
 const path = require('path');
 const HtmlWebpackPlugin = require('html-webpack-plugin');
+const TerserPlugin = require('terser-webpack-plugin');
 const {DefinePlugin} = require('webpack');
 
 module.exports = (env, {mode}) => ({
@@ -42,6 +43,8 @@ module.exports = (env, {mode}) => ({
   // entry script for a stack trace, so the modules stay out of both.
   optimization: {
     concatenateModules: false,
+    // webpack's own minifier lets an inlined function's variables shadow imports.
+    minimizer: [new TerserPlugin()],
     splitChunks: {
       cacheGroups: {modules: {chunks: 'all', enforce: true, name: 'modules'}},
     },

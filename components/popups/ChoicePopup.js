@@ -10,15 +10,15 @@ export default function ChoicePopup({
   onChoose,
   columns = 1,
   testID,
-  ...popupProps
+  ...frame
 }) {
   const hasLargeText = useHasLargeText();
   function choose(value) {
-    popupProps.onClose();
+    frame.onClose();
     onChoose(value);
   }
   return (
-    <Popup testID={`${testID}.choices`} {...popupProps}>
+    <Popup testID={`${testID}.choices`} {...frame}>
       <Grid columns={hasLargeText ? 1 : columns} gap={8}>
         {choices.map(({value, text}) => (
           <PillButton

@@ -11,18 +11,14 @@ export const minutesText = (t, setting, minutes) =>
     ? t(`parent.minutes.${setting}`, {minutes})
     : t(`parent.off.${setting}`);
 
-function MinutesPopup({setting, values, ...popupProps}) {
+function MinutesPopup({setting, values, ...frame}) {
   const {t} = useLanguage();
   const choices = [null, ...values].map(value => ({
     value,
     text: minutesText(t, setting, value),
   }));
   return (
-    <ChoicePopup
-      choices={choices}
-      title={t(`parent.${setting}`)}
-      {...popupProps}
-    />
+    <ChoicePopup choices={choices} title={t(`parent.${setting}`)} {...frame} />
   );
 }
 
