@@ -43,7 +43,10 @@ function GameTile({gameId, size, isBanner, onPress}) {
         />
       )}
       <View style={styles.name}>
-        <Copy centred variant={isBanner ? 'name' : 'tag'}>
+        <Copy
+          centred
+          style={width < 100 && styles.tight}
+          variant={isBanner ? 'name' : 'tag'}>
           {t(`games.${gameId}.name`)}
         </Copy>
       </View>
@@ -86,6 +89,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     maxWidth: '100%',
     minHeight: 44,
-    padding: space.xs,
+    paddingHorizontal: 2,
+    paddingVertical: space.xs,
   },
+  // Keeps the longest word whole on the narrowest tiles.
+  tight: {letterSpacing: -0.4},
 });

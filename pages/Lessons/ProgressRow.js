@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import RowCard from '../../components/buttons/RowCard';
 import ProgressBar from '../../components/layout/ProgressBar';
+import {useScreen} from '../../components/layout/useScreen';
 import Icon from '../../components/pictures/Icon';
 import Pane from '../../components/pictures/Pane';
 import Copy from '../../components/text/Copy';
@@ -15,6 +16,8 @@ export default function ProgressRow({
   total,
   ...button
 }) {
+  // On a narrow phone the pane gives way, so that long words stay whole.
+  const paneSize = useScreen().width < 360 ? 44 : 72;
   return (
     <RowCard
       mark={
@@ -22,7 +25,7 @@ export default function ProgressRow({
           <Icon colour="emerald" name="check-circle" size={28} />
         ) : undefined
       }
-      picture={<Pane emblem={emblem} hue={hue} size={72} />}
+      picture={<Pane emblem={emblem} hue={hue} size={paneSize} />}
       {...button}>
       <Copy variant="name">{title}</Copy>
       <Copy colour="slate" variant="caption">
