@@ -9,7 +9,7 @@ import {arrange} from '../../styles/arrange';
 import {space} from '../../styles/measures';
 
 /** What a rehearsal's other parts need of the screen's height. Long lines need less. */
-const ROOM_FOR_CARDS = {narrow: 600, wide: 520};
+const ROOM_FOR_CARDS = {narrow: 600, wide: 540};
 const LEAST_PICTURE = 64;
 
 /** Where in the Mass a response belongs, under its step's window or, on a short screen, beside it. */
