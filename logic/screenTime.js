@@ -5,7 +5,7 @@ export const MINUTE_MS = 60 * 1000;
 export const LIMIT_CHOICES = range(16).map(i => (i + 1) * 15);
 export const BREAK_CHOICES = range(6).map(i => (i + 1) * 10);
 export const BREAK_SECONDS = 10;
-export const UNLOCK_MINUTES = 15;
+const UNLOCK_MINUTES = 15;
 
 const RESTFUL_ABSENCE_MS = 5 * MINUTE_MS;
 const DAYS_KEPT = 60;

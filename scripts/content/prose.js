@@ -1,6 +1,6 @@
 export const wordsOf = text => text.match(/[\p{L}\d][\p{L}\d’-]*/gu) ?? [];
 
-export const sentencesOf = text =>
+const sentencesOf = text =>
   text
     .split(/(?<=[.!?…][”’»\u00a0]*)[ ]+|\n+/)
     .filter(sentence => wordsOf(sentence).length);

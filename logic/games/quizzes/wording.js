@@ -3,7 +3,7 @@ import {foldText} from '../../search';
 
 const STEM_LENGTH = 5;
 
-export const wordsIn = text =>
+const wordsIn = text =>
   foldText(text.replace(/’/g, ' ')).match(/[a-z]{3,}/g) ?? [];
 
 const stemOf = word => word.replace(/(...)s$/, '$1').slice(0, STEM_LENGTH);

@@ -3,7 +3,7 @@ import {useLanguage} from '../../../data/Store/hooks';
 import {answerTo} from '../../../logic/questions';
 import {TOPIC_PANES} from '../../Lessons/topicPanes';
 
-export const hueOf = ({topic}) => TOPIC_PANES[topic]?.hue ?? 'violet';
+const hueOf = ({topic}) => TOPIC_PANES[topic]?.hue ?? 'violet';
 
 export const whoIsIt = ({isGroup}, t) =>
   t(isGroup ? 'question.whoAreThey' : 'question.whoIsIt');
