@@ -23,6 +23,7 @@ const COMPANION_HEIGHT = 100;
 
 function SaintCard({saint, onOpen}) {
   const {t, locale, formatFeast} = useLanguage();
+  const {hasLargeText} = useScreen();
   const isMet = saint.id in useSaved('stars');
   const name = saint.name[locale];
   const tone = isMet ? 'honey' : 'gold';
@@ -34,7 +35,7 @@ function SaintCard({saint, onOpen}) {
         {name}
       </Copy>
       <View style={styles.details}>
-        <View style={styles.feast}>
+        <View style={hasLargeText ? styles.wholeLine : styles.feast}>
           <Copy variant="note">
             {t('today.feast', {date: formatFeast(feastOf(saint))})}
           </Copy>
@@ -140,6 +141,7 @@ const styles = StyleSheet.create({
     gap: space.s,
   },
   feast: {flexBasis: 110, flexGrow: 1},
+  wholeLine: {width: '100%'},
   meet: {
     borderRadius: radius.sheet,
     minHeight: target.least,

@@ -48,7 +48,8 @@ function LanguageCard({locale, isChosen}) {
 export default function Welcome({navigation}) {
   const {t, locale} = useLanguage();
   const {chooseLocale} = useActions();
-  const {height} = useScreen();
+  const {height, hasLargeText} = useScreen();
+  const usualShare = height < 640 ? 0.2 : 0.28;
   function begin() {
     chooseLocale(locale);
     navigation.navigate('PinSetup');
@@ -57,7 +58,7 @@ export default function Welcome({navigation}) {
     <Page isDark testID="welcome">
       <NaveMessage
         drawing="mark"
-        share={height < 640 ? 0.2 : 0.28}
+        share={hasLargeText ? 0.14 : usualShare}
         text={t('welcome.motto')}
         textColour="glow"
         title="Lucerna">
