@@ -1,6 +1,6 @@
 import {useDeferredValue} from 'react';
 
-/** Draws the lower part of a page just after the rest, so that its top shows sooner. */
+/** Draws a page's lower part or small ornaments just after the rest, so that it opens sooner. */
 export default function AfterFirstFrame({children}) {
   return useDeferredValue(true, false) && children;
 }

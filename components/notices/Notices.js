@@ -1,7 +1,9 @@
+import {useDeferredValue} from 'react';
 import {useNotice} from '../../data/Store/hooks';
 
 export default function Notices() {
-  const notice = useNotice();
+  // The tap that earned a medal is answered before its toast is drawn.
+  const notice = useDeferredValue(useNotice());
   if (!notice) {
     return null;
   }

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import Settle from '../../components/dragging/Settle';
+import AfterFirstFrame from '../../components/layout/AfterFirstFrame';
 import Backdrop from '../../components/pictures/Backdrop';
 import Drawing from '../../components/pictures/Drawing';
 import Picture, {PICTURE_RATIO} from '../../components/pictures/Picture';
@@ -81,14 +82,16 @@ export default function ChapterWindow({chapters, width, label}) {
             top={(chapters.length - number) * tierHeight}
             width={inner}
           />
-          {steps.map(step => (
-            <StepPane
-              isLit={step.id in walked}
-              key={step.id}
-              step={step}
-              width={TIERS[index].pane * unit}
-            />
-          ))}
+          <AfterFirstFrame>
+            {steps.map(step => (
+              <StepPane
+                isLit={step.id in walked}
+                key={step.id}
+                step={step}
+                width={TIERS[index].pane * unit}
+              />
+            ))}
+          </AfterFirstFrame>
         </View>
       ))}
     </View>

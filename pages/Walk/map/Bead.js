@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import Tappable from '../../../components/buttons/Tappable';
+import AfterFirstFrame from '../../../components/layout/AfterFirstFrame';
 import Backdrop from '../../../components/pictures/Backdrop';
 import Drawing from '../../../components/pictures/Drawing';
 import {useLanguage} from '../../../data/Store/hooks';
@@ -56,11 +57,13 @@ export default function Bead({
         ]}
         testID={`walkMap.step.${step.id}`}>
         {state === 'walked' && <Backdrop name={`bead-${hue}`} />}
-        <Drawing
-          name={emblem}
-          style={state === 'ahead' && styles.faint}
-          width={size * (isHere ? 0.8 : 0.62)}
-        />
+        <AfterFirstFrame>
+          <Drawing
+            name={emblem}
+            style={state === 'ahead' && styles.faint}
+            width={size * (isHere ? 0.8 : 0.62)}
+          />
+        </AfterFirstFrame>
       </Tappable>
     </>
   );
