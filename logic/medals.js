@@ -23,9 +23,14 @@ export const progressTowards = (medal, saved, ids) =>
     ? (saved.games.counts[gameCountKey(medal)] ?? 0)
     : tally(medal.criterionType, saved, ids);
 
-export const newlyEarned = (medals, saved, ids) =>
-  medals.filter(
-    medal =>
-      !(medal.id in saved.medals) &&
-      progressTowards(medal, saved, ids) >= medal.threshold,
+export function newlyEarned(medals, saved, ids) {
+  // Many medals share a count, and this runs at launch and on every Met.
+  const counts = {};
+  function progress(medal) {
+    const key = medal.gameId ? gameCountKey(medal) : medal.criterionType;
+    return (counts[key] ??= progressTowards(medal, saved, ids));
+  }
+  return medals.filter(
+    medal => !(medal.id in saved.medals) && progress(medal) >= medal.threshold,
   );
+}
