@@ -2,9 +2,8 @@ import {View} from 'react-native';
 import {useLanguage} from '../../data/Store/hooks';
 import {arrange} from '../../styles/arrange';
 import {target} from '../../styles/measures';
-import PillButton from '../buttons/PillButton';
+import ForwardButton from '../buttons/ForwardButton';
 import RoundButton from '../buttons/RoundButton';
-import {useScreen} from '../layout/useScreen';
 import Copy from '../text/Copy';
 import Lozenges from './Lozenges';
 
@@ -25,13 +24,6 @@ export default function PagerBar({
   testID,
 }) {
   const {t} = useLanguage();
-  const {width, hasLargeText} = useScreen();
-  const text = finishText ?? t('common.next');
-  const next = {
-    onPress: onNext,
-    testID: `${testID}.next`,
-    tone: finishText ? 'gold' : 'teal',
-  };
   return (
     <View style={arrange.tightRow}>
       <RoundButton
@@ -54,16 +46,13 @@ export default function PagerBar({
           {caption ?? t('common.page', {number: current + 1, total: count})}
         </Copy>
       </View>
-      {width < ROOM_FOR_WORDS || hasLargeText ? (
-        <RoundButton
-          icon="arrow-forward"
-          label={text}
-          size={target.main}
-          {...next}
-        />
-      ) : (
-        <PillButton iconAfter="arrow-forward" text={text} {...next} />
-      )}
+      <ForwardButton
+        onPress={onNext}
+        roomForWords={ROOM_FOR_WORDS}
+        testID={`${testID}.next`}
+        text={finishText ?? t('common.next')}
+        tone={finishText ? 'gold' : 'teal'}
+      />
     </View>
   );
 }

@@ -1,6 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import PillButton from '../../../components/buttons/PillButton';
-import RoundButton from '../../../components/buttons/RoundButton';
+import ForwardButton from '../../../components/buttons/ForwardButton';
 import Footer from '../../../components/layout/Footer';
 import {useScreen} from '../../../components/layout/useScreen';
 import Picture from '../../../components/pictures/Picture';
@@ -8,7 +7,7 @@ import Copy from '../../../components/text/Copy';
 import {library} from '../../../data/Library';
 import {useLanguage, useSaved} from '../../../data/Store/hooks';
 import {arrange} from '../../../styles/arrange';
-import {radius, target} from '../../../styles/measures';
+import {radius} from '../../../styles/measures';
 import {palette} from '../../../styles/palette';
 
 const ROOM_FOR_WORDS = 380;
@@ -16,15 +15,9 @@ const ROOM_FOR_WORDS = 380;
 /** The sheet pinned under the map, which opens the step where the lamp stands. */
 export default function WalkOn({place, onOpen}) {
   const {t, locale} = useLanguage();
-  const {width, hasLargeText} = useScreen();
+  const {hasLargeText} = useScreen();
   const hasBegun = useSaved('walk').place !== null;
   const {imageKey, title} = library.get('eucharist', place.id);
-  const text = t(hasBegun ? 'walk.walkOn' : 'walk.begin');
-  const button = {
-    onPress: () => onOpen(place.id),
-    testID: 'walkMap.walkOn',
-    tone: 'teal',
-  };
   return (
     <Footer style={styles.sheet}>
       {!hasLargeText && <Picture imageKey={imageKey} thumbnail width={52} />}
@@ -34,16 +27,13 @@ export default function WalkOn({place, onOpen}) {
         </Copy>
         {!hasLargeText && <Copy variant="name">{title[locale]}</Copy>}
       </View>
-      {width < ROOM_FOR_WORDS || hasLargeText ? (
-        <RoundButton
-          icon="arrow-forward"
-          label={text}
-          size={target.main}
-          {...button}
-        />
-      ) : (
-        <PillButton iconAfter="arrow-forward" text={text} {...button} />
-      )}
+      <ForwardButton
+        onPress={() => onOpen(place.id)}
+        roomForWords={ROOM_FOR_WORDS}
+        testID="walkMap.walkOn"
+        text={t(hasBegun ? 'walk.walkOn' : 'walk.begin')}
+        tone="teal"
+      />
     </Footer>
   );
 }
