@@ -203,13 +203,3 @@ export function hemmedHandkerchief(pen, {glass = 'white', trim = 'blue'}) {
     )
     .dots(along('-48,114 6,154! 52,108', 14), 4, shade(trim));
 }
-
-export function woolDistaff(pen, {glass = 'brown', ribbon = 'ruby'}) {
-  pen.glass(rod('0,-330 0,240', 15), glass, BRIGHT);
-  pen
-    .glass(scallop('0,-296 28,-264 36,-200 18,-136 0,-122 -18,-136 -36,-200 -28,-264', 12), 'white', BRIGHT)
-    .lines(['-14,-276 -22,-206 -8,-140', '12,-276 20,-206 8,-140'], 3, shade('grey'));
-  pen.glass(rods(['-36,-254 42,-228', '-42,-196 34,-168'], 11), ribbon, FINE);
-  pen.glass(rod('24,-140 42,-100 44,-40', 4), 'white', {lead: 3});
-  pen.glass(petal('44,-60 44,44', 30), 'cream', FINE).lines(['30,-22 58,-14', '30,-6 58,2', '32,10 56,18']);
-}

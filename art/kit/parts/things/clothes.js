@@ -1,8 +1,8 @@
 // Cloaks, coats and other garments apart from their wearers.
-import {join, rod, rods, scallop, within} from '../../../engine/cut.js';
+import {rod, rods, scallop, within} from '../../../engine/cut.js';
 import {LEAD, shade} from '../../../engine/palette.js';
 import {along, bothSides, box, oval, petal, range, spokes, star, symmetric, taper} from '../../../engine/shapes.js';
-import {BRIGHT, FINE, beads, paned, slab} from '../../shared/ornaments.js';
+import {BRIGHT, FINE, beads, paned} from '../../shared/ornaments.js';
 import {points} from '../../shared/points.js';
 import {eachSide, spaced, staggered} from '../../shared/scenery.js';
 
@@ -161,26 +161,31 @@ function royalCloth(pen, outline, {glass, trim, hem, folds, flowers}) {
   pen.glass(within(rod(hem, 48), outline), trim, FINE);
 }
 
-/** Held out by a hand at 300,130 from the wearer's neck. Dots mark where its corner was. */
-export function cornerlessCloak(pen, {glass = 'wine', trim = 'gold'}) {
-  beads(pen, along('384,540 402,660 410,790! 300,806 190,810', 36), 9, glass);
-  royalCloth(
-    pen,
-    '60,40! 130,60! 300,120! 350,320 382,530! 330,532! 332,596! 276,602! 280,668! 224,674! 228,740! 174,746! 176,812! 60,810!',
-    {
-      glass,
-      trim,
-      hem: '300,120 350,320 382,530 410,790! 176,812 60,810',
-      folds: ['280,100 270,380 240,690', '240,90 180,400 130,820'],
-      flowers: '306,470 298,350 222,440 206,570 186,660 226,320',
-    },
+function looseThreads(pen, edge, glass) {
+  const threads = along(edge, 36).map(
+    ([x, y], i) => `${x - 6},${y - 6} ${x + 10},${y + 10} ${x + 14},${y + 22 + (i % 2) * 12}`,
   );
+  pen.glass(rods(threads, 6), glass, {lead: 2, tone: 1});
 }
 
-/** The piece cut from `cornerlessCloak`, hanging from one end of its ragged edge. */
+/** Held out by a hand at 300,130 from the wearer's neck. Threads hang where its corner was cut off. */
+export function cornerlessCloak(pen, {glass = 'wine', trim = 'gold'}) {
+  const cut = '388,590! 326,640 276,730 210,810!';
+  looseThreads(pen, cut, glass);
+  royalCloth(pen, `60,40! 130,60! 300,120! 350,320 ${cut} 60,810!`, {
+    glass,
+    trim,
+    hem: '300,120 350,320 388,590 410,800! 210,810 60,810',
+    folds: ['280,100 276,380 250,790', '240,90 180,400 130,820'],
+    flowers: '312,470 304,350 304,580 222,440 210,570 196,700 230,320',
+  });
+}
+
+/** The piece cut from `cornerlessCloak`, hanging from one end of its cut edge. */
 export function cutCloakCorner(pen, {glass = 'wine', trim = 'gold'}) {
   const hem = '224,64 170,130 120,214 46,280! 30,190 -4,100 -8,-10';
-  royalCloth(pen, `${hem.replace(' ', '! ')}! 40,-22! 60,16! 106,-4! 122,40! 166,18! 184,62!`, {
+  looseThreads(pen.at(0, 0, {turn: -110}), '-17,58 -85,118 -137,189', glass);
+  royalCloth(pen, `${hem.replace(' ', '! ')}! 60,-4 140,40`, {
     glass,
     trim,
     hem,
@@ -225,15 +230,12 @@ export function strewnCloak(pen, {glass = 'ruby', trim = 'gold'}) {
     );
 }
 
-/** A shaggy sleeve tied round a forearm, lying along the x axis. */
-export function goatskinWrap(pen, {glass = 'ginger'}) {
-  const core = slab(-66, -32, 132, 64, 20);
-  const tufts = along(core[0], 19).map(([x, y]) =>
-    taper(`${x * 0.9},${y * 0.7} ${x + 2},${y * 1.2} ${x * 1.08 + 14},${y * 1.6}`, 26, 2),
+/** A fleece wrapped round a forearm, lying along the x axis with the wrist to the right. */
+export function goatskinWrap(pen, {glass = 'silver'}) {
+  const curls = [-20, 0, 20].flatMap(y =>
+    spaced(y ? 4 : 5, 30).map(x => `${x - 9},${y - 4} ${x},${y + 6} ${x + 9},${y - 4}`),
   );
-  pen.glass(join(core, ...tufts), glass, {lead: 4.5, tone: 0.1}).features(
-    spaced(6, 22).flatMap(x => [-24, -8, 8, 24].map(y => `${x - 8},${y * 0.8} ${x},${y} ${x + 10},${y * 1.4}`)),
-    3.5,
-  );
-  pen.glass(rod('-26,-36 -20,0 -26,36', 8), 'cream', {lead: 3});
+  pen
+    .glass(scallop('-68,0 -52,-28 10,-27 58,-20 68,0 58,20 10,27 -52,28', 12), glass, {lead: 4.5, tone: 0.5})
+    .lines(curls, 3.5);
 }

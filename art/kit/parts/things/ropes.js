@@ -1,27 +1,20 @@
 // Ropes, halters and leads.
 import {rod, rods} from '../../../engine/cut.js';
 import {shade} from '../../../engine/palette.js';
-import {along, oval, petal, range, ribbon, star} from '../../../engine/shapes.js';
+import {along, oval, range, star, taper} from '../../../engine/shapes.js';
 import {BRIGHT, FINE, beads} from '../../shared/ornaments.js';
 import {points} from '../../shared/points.js';
-import {eachSide, inTurn} from '../../shared/scenery.js';
 
-const STRIP = 92;
-
-/** Strips of blanket knotted together, hanging from the origin. */
-export function blanketRope(pen, {glass = ['ruby', 'white'], strips = 4}) {
-  range(strips).forEach(i => {
-    const strip = pen.at(0, i * STRIP, {flip: i % 2 === 1});
-    strip
-      .glass(
-        ribbon(`0,0 7,${STRIP / 2} 0,${STRIP}`, t => 18 + 14 * Math.sin(Math.PI * t)),
-        inTurn(glass, i),
-        BRIGHT,
-      )
-      .lines(['-4,24 8,46 6,74'], 3);
-    eachSide(strip, (side, far) => side.glass(petal('0,0 26,4 46,24', 19), inTurn(glass, i + Number(far)), FINE));
-    strip.glass(oval(0, 0, 20, 17), inTurn(glass, i), FINE).lines(['-12,-10 0,-2 6,14', '0,-14 10,-6 15,6'], 3);
-  });
+/** Strips of blanket twisted and knotted into a rope, hanging from a bar at the origin. */
+export function blanketRope(pen, {glass = 'tan'}) {
+  const fall = '0,0 -4,80 -30,170 -40,260 -18,380';
+  pen.glass(rod('-36,0 36,0', 14), 'brown', FINE);
+  laidRope(pen, {through: fall, glass, width: 18});
+  for (const [x, y] of [[0, 0], ...along(fall, 130)]) {
+    const knot = pen.at(x, y);
+    knot.glass(taper('0,0 22,8 36,28', 10, 20), glass, FINE).lines(['20,20 38,10'], 5, shade('blue'));
+    knot.glass(oval(0, 0, 17, 15), glass, FINE).lines(['-12,-10 0,-2 6,14', '0,-14 10,-6 15,6'], 3);
+  }
 }
 
 /** `through` is the curve that the rope follows. */
