@@ -1,5 +1,4 @@
-// The twenty mysteries in order, each with its window. Where the app has none
-// of the scene itself, a window of the same hour or of Mary stands in.
+// The twenty mysteries in order, each with the window that shows its scene.
 export const MYSTERIES = {
   joyful: {
     annunciation: 'story-annunciation',
@@ -17,8 +16,8 @@ export const MYSTERIES = {
   },
   sorrowful: {
     agony: 'story-gethsemane',
-    scourging: 'title-sorrows',
-    thorns: 'title-sorrows',
+    scourging: 'mystery-scourging',
+    thorns: 'mystery-thorns',
     carrying: 'story-way-of-the-cross',
     crucifixion: 'story-crucifixion',
   },
@@ -26,8 +25,8 @@ export const MYSTERIES = {
     resurrection: 'story-empty-tomb',
     ascension: 'story-ascension',
     pentecost: 'story-pentecost',
-    assumption: 'title-immaculate-conception',
-    coronation: 'title-walsingham',
+    assumption: 'mystery-assumption',
+    coronation: 'mystery-coronation',
   },
 };
 

@@ -5,6 +5,7 @@ import {FOLDERS, rendersOf} from '../../art/outputs/renders';
 import {listRecipes, readRecipe} from '../../art/recipes';
 import {library} from '../../data/Library';
 import {drawingSource, pictureSource} from '../../data/Library/images';
+import {MYSTERIES} from '../../logic/games/mysteries';
 import {sum} from '../../logic/lists';
 import {repeatsIn} from '../helpers/texts';
 
@@ -37,8 +38,9 @@ test('the shipped files are exactly the recipes’ renders', () => {
 
 test('no picture or emblem is missing, and no picture is unused', () => {
   const used = valuesOf('imageKey|window|picture|scene');
+  const named = content + JSON.stringify(MYSTERIES);
   expect(used.filter(key => !pictureSource(key))).toEqual([]);
-  expect(recipes.filter(({key}) => !content.includes(`"${key}"`))).toEqual([]);
+  expect(recipes.filter(({key}) => !named.includes(`"${key}"`))).toEqual([]);
   expect(
     valuesOf('emblem').filter(name => !drawingSource(`emblem-${name}`)),
   ).toEqual([]);
