@@ -21,14 +21,12 @@ async function spotAt(point, spots, scroller) {
  * Holds Draggables and DropSpots. A thing reaches a spot by being dragged
  * there, or by a tap on each; either way `onDrop(thingId, spotId)` is called.
  * The thing named by `offeredId` counts as held until another is taken up.
- * Given an `aimId`, one tap sends a thing straight to that spot. When
- * `isSwapping`, each thing lies on a spot of its own id, and a tap on it serves for both.
+ * Given an `aimId`, one tap sends a thing straight to that spot.
  */
 export default function DragArea({
   onDrop,
   offeredId = null,
   aimId,
-  isSwapping,
   style = arrange.stack,
   children,
 }) {
@@ -38,7 +36,6 @@ export default function DragArea({
   const [spots] = useState(() => new Map());
   const finger = useRef();
   const scroller = useRef();
-  const heldBeforeLift = useRef(null);
   const heldId = chosenId ?? offeredId;
   const echo = useDragEcho();
 
@@ -57,7 +54,6 @@ export default function DragArea({
   }
 
   function lift(thingId, point) {
-    heldBeforeLift.current = heldId;
     carry(point);
     choose(thingId);
     setOverId(undefined);
@@ -72,20 +68,16 @@ export default function DragArea({
     }
   }
 
-  function hold(thingId, earlierId) {
-    if (isSwapping && earlierId !== null) {
-      drop(earlierId, thingId);
-    } else {
-      choose(thingId);
-      drop(thingId, aimId);
-    }
+  function hold(thingId) {
+    choose(thingId);
+    drop(thingId, aimId);
   }
 
   async function release(thingId, from, to) {
     echo.start();
     setIsDragging(false);
     if (to && isWobble(from, to)) {
-      hold(thingId, heldBeforeLift.current);
+      hold(thingId);
     } else if (to) {
       drop(thingId, await spotAt(to, spots, scroller.current));
     }
@@ -98,7 +90,7 @@ export default function DragArea({
     spots,
     finger,
     scroller,
-    hold: thingId => !echo.isHeard() && hold(thingId, heldId),
+    hold: thingId => !echo.isHeard() && hold(thingId),
     lift,
     carry,
     release,

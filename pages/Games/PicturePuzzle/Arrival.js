@@ -1,10 +1,10 @@
 import {useEffect, useState} from 'react';
-import {Animated, View} from 'react-native';
+import {Animated, StyleSheet} from 'react-native';
 import {glide} from '../../../components/layout/motion';
 import {useStillness} from '../../../components/layout/useStillness';
 import {arrange} from '../../../styles/arrange';
 
-function Journey({from: {x, y, scale}, children}) {
+function Journey({from: {x, y, scale, transformOrigin}, children}) {
   const isStill = useStillness();
   const [way] = useState(() => new Animated.Value(0));
   useEffect(() => {
@@ -20,7 +20,8 @@ function Journey({from: {x, y, scale}, children}) {
     {scale: between(scale, 1)},
   ];
   return (
-    <Animated.View style={[arrange.backdrop, {transform}]}>
+    <Animated.View
+      style={[arrange.backdrop, styles.layer, {transform, transformOrigin}]}>
       {children}
     </Animated.View>
   );
@@ -32,15 +33,15 @@ function startOf({cut, piece, cell, lastSwap}) {
   }
   const [from, to] = [lastSwap.to, cell].map(cut.boxOf);
   const scale = piece === lastSwap.moved ? 1.18 : 1;
-  return {x: from.left - to.left, y: from.top - to.top, scale};
+  const middle = [to.left + to.width / 2, to.top + to.height / 2];
+  const transformOrigin = middle.map(at => `${Math.round(at)}px`).join(' ');
+  return {x: from.left - to.left, y: from.top - to.top, scale, transformOrigin};
 }
 
 /** As it appears in its `cell`, the piece just moved settles, and the one that made way slides across. */
 export default function Arrival({children, ...placed}) {
   const [from] = useState(() => startOf(placed));
-  return from ? (
-    <Journey from={from}>{children}</Journey>
-  ) : (
-    <View style={arrange.fill}>{children}</View>
-  );
+  return from ? <Journey from={from}>{children}</Journey> : children;
 }
+
+const styles = StyleSheet.create({layer: {pointerEvents: 'box-none'}});

@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Tappable from '../../../components/buttons/Tappable';
 import Settle from '../../../components/dragging/Settle';
@@ -16,7 +17,11 @@ export default function Board({round, onFinish}) {
   const pieces = usePieces(round);
   const {done, total, correct, isPeeking, togglePeek} = pieces;
   const [{imageKey, title}] = round.windows;
-  const cut = cutWindow(imageKey, round.side, fitWindows(useRoom(), 1).width);
+  const {width} = fitWindows(useRoom(), 1);
+  const cut = useMemo(
+    () => cutWindow(imageKey, round.side, width),
+    [imageKey, round.side, width],
+  );
   const whole = <Picture imageKey={imageKey} width={cut.whole.width} />;
   const peek = {
     icon: isPeeking ? 'visibility-off' : 'visibility',

@@ -1,23 +1,23 @@
-import {StyleSheet, View} from 'react-native';
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
 import Bitmap from '../../../components/pictures/Bitmap';
 import {pictureSource} from '../../../data/Library/images';
 
-/** One piece's share of the window. It fills its parent. */
-export default function Fragment({cut, piece, style}) {
-  const {left, top} = cut.boxOf(piece);
+/** The window, placed so that its parent crops it to one piece, less an `inset` on each side. */
+function Fragment({cut, piece, inset = 0}) {
+  const {left, top} = cut.boxOf(piece, inset);
   return (
-    <View style={[styles.fragment, style]}>
-      <Bitmap
-        resizeMode="stretch"
-        source={pictureSource(cut.imageKey)}
-        style={[styles.window, {left: -left, top: -top}]}
-        {...cut.whole}
-      />
-    </View>
+    <Bitmap
+      resizeMode="stretch"
+      source={pictureSource(cut.imageKey)}
+      style={[styles.window, {left: -left, top: -top}]}
+      {...cut.whole}
+    />
   );
 }
 
+export default memo(Fragment);
+
 const styles = StyleSheet.create({
-  fragment: {flex: 1, overflow: 'hidden', pointerEvents: 'none'},
-  window: {position: 'absolute'},
+  window: {pointerEvents: 'none', position: 'absolute'},
 });

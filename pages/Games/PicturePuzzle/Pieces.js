@@ -1,67 +1,66 @@
 import {StyleSheet, View} from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
 import Badge from '../../../components/dragging/Badge';
-import DragArea from '../../../components/dragging/DragArea';
-import DropSpot from '../../../components/dragging/DropSpot';
-import AfterFirstFrame from '../../../components/layout/AfterFirstFrame';
 import {arrange} from '../../../styles/arrange';
-import {palette} from '../../../styles/palette';
 import Arrival from './Arrival';
 import Fragment from './Fragment';
-import LoosePiece, {CORNER} from './LoosePiece';
+import LoosePiece, {LiftedPiece} from './LoosePiece';
+import {useCarrying} from './useCarrying';
 
-/** Set pieces join up into the window. Each loose one lies in a hollow, where another can be dropped. */
+/** Set pieces join up into the window. Any two loose ones can change places. */
 export default function Pieces({cut, pieces}) {
   const {order, lastSwap, hinted, isPeeking, swap} = pieces;
-  const cells = order.map((piece, cell) => ({piece, cell}));
+  const cells = order.map((piece, cell) => ({cut, piece, cell}));
   const set = cells.filter(({piece, cell}) => piece === cell);
   const loose = cells.filter(({piece, cell}) => piece !== cell);
-  const at = cell => [styles.cell, cut.boxOf(cell)];
-  return (
-    <DragArea
-      isSwapping
-      onDrop={swap}
-      style={[arrange.fill, isPeeking && styles.unseen]}>
-      <AfterFirstFrame>
-        {loose.map(({piece, cell}) => (
-          <DropSpot
-            aria-hidden
-            id={piece}
-            key={cell}
-            style={[at(cell), styles.hollow]}
-            tabIndex={-1}
-          />
-        ))}
-      </AfterFirstFrame>
-      {set.map(({piece}) => (
-        <View key={piece} style={at(piece)} testID={`puzzle.set.${piece}`}>
-          <Arrival cell={piece} cut={cut} lastSwap={lastSwap} piece={piece}>
+  const {drag, held, over, tap} = useCarrying({cut, loose, onSwap: swap});
+  const lifted = loose.find(({piece}) => piece === held);
+
+  function renderPiece(placed) {
+    const {piece, cell} = placed;
+    return (
+      <Arrival {...placed} key={`${piece}.${cell}`} lastSwap={lastSwap}>
+        {piece === cell ? (
+          <View
+            style={[styles.set, cut.boxOf(cell)]}
+            testID={`puzzle.set.${piece}`}>
             <Fragment cut={cut} piece={piece} />
-          </Arrival>
+          </View>
+        ) : (
+          <LoosePiece
+            {...placed}
+            isAimedAt={piece === over}
+            isHeld={piece === held}
+            isHinted={[piece, cell].includes(hinted)}
+            onPress={() => tap(piece)}
+          />
+        )}
+      </Arrival>
+    );
+  }
+
+  return (
+    <GestureHandlerRootView style={[arrange.fill, isPeeking && styles.unseen]}>
+      <GestureDetector gesture={drag.pan}>
+        <View collapsable={false} style={arrange.fill}>
+          {[...set, ...loose].map(renderPiece)}
+          {lifted && <LiftedPiece {...lifted} drag={drag} key={held} />}
+          {hinted !== undefined && (
+            <View style={[styles.pointer, cut.boxOf(hinted)]}>
+              <Badge kind="hinted" testID="windows.hint" />
+            </View>
+          )}
         </View>
-      ))}
-      {loose.map(({piece, cell}) => (
-        <LoosePiece
-          cell={cell}
-          cut={cut}
-          frameStyle={at(cell)}
-          hinted={hinted}
-          key={`${piece}.${cell}`}
-          lastSwap={lastSwap}
-          piece={piece}
-        />
-      ))}
-      {hinted !== undefined && (
-        <View style={[at(hinted), styles.pointer]}>
-          <Badge kind="hinted" testID="windows.hint" />
-        </View>
-      )}
-    </DragArea>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: {position: 'absolute'},
-  hollow: {backgroundColor: palette.vigil, borderRadius: CORNER},
-  pointer: {marginTop: 10, pointerEvents: 'none'},
+  set: {overflow: 'hidden', pointerEvents: 'none', position: 'absolute'},
+  pointer: {marginTop: 10, pointerEvents: 'none', position: 'absolute'},
   unseen: {opacity: 0},
 });

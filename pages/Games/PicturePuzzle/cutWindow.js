@@ -9,9 +9,15 @@ export function cutWindow(imageKey, side, mostWidth) {
     imageKey,
     whole: {width: width * side, height: height * side},
     placeOf,
-    boxOf(cell) {
+    cellAt: ({x, y}) => Math.floor(y / height) * side + Math.floor(x / width),
+    boxOf(cell, inset = 0) {
       const {row, column} = placeOf(cell);
-      return {left: column * width, top: row * height, width, height};
+      return {
+        left: column * width + inset,
+        top: row * height + inset,
+        width: width - 2 * inset,
+        height: height - 2 * inset,
+      };
     },
   };
 }

@@ -1,14 +1,11 @@
 import {useCallback, useState} from 'react';
-import {usePanGesture} from 'react-native-gesture-handler';
-import {useSharedValue} from 'react-native-reanimated';
-import {scheduleOnRN} from 'react-native-worklets';
+import {useDrag} from '../../../components/dragging/useDrag';
 import {useDragEcho} from '../../../components/dragging/useDragEcho';
 import {runAlong} from '../../../logic/games/letterGrid';
 
 /** Follows a finger across the grid. `stroke` is the run beneath it, which goes to `onStroke` as it lifts. */
 export function useStroke({side, cellSize, enabled, onStroke, onTap}) {
   const [stroke, setStroke] = useState(null);
-  const start = useSharedValue({x: 0, y: 0});
   const echo = useDragEcho();
   const tap = useCallback(
     cell => !echo.isHeard() && onTap(cell),
@@ -23,30 +20,14 @@ export function useStroke({side, cellSize, enabled, onStroke, onTap}) {
     setStroke(before => (`${before}` === `${run}` ? before : run));
   }
 
-  function lift(from, to, isCutShort) {
+  function lift(from, to) {
     echo.start();
     setStroke(null);
-    if (!isCutShort) {
+    if (to) {
       onStroke(runOf(from, to));
     }
   }
 
-  const pan = usePanGesture({
-    enabled,
-    // Under a scroll view's own threshold, so that the stroke wins.
-    minDistance: 4,
-    onBegin: ({x, y}) => {
-      'worklet';
-      start.set({x, y});
-    },
-    onUpdate: ({x, y}) => {
-      'worklet';
-      scheduleOnRN(follow, start.get(), {x, y});
-    },
-    onDeactivate: ({x, y, canceled}) => {
-      'worklet';
-      scheduleOnRN(lift, start.get(), {x, y}, canceled);
-    },
-  });
+  const {pan} = useDrag({enabled, onMove: follow, onRelease: lift});
   return {pan, stroke, tap};
 }

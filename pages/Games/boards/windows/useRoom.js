@@ -7,7 +7,7 @@ import {SIDE_TRAY_WIDTH, useStage} from '../placing/useStage';
 const HEADER = 68;
 export const SILL_HEIGHT = 112;
 /** Five rows of pieces need this much to suit a thumb; a shorter screen scrolls. */
-const LEAST_HEIGHT = 324;
+const LEAST_HEIGHT = 325;
 
 /** The room for the glass. It never depends on what the lamp is saying, so nothing moves under a finger. */
 export function useRoom() {
