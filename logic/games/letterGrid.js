@@ -19,7 +19,7 @@ export const pointOf = (cell, side) => ({
 });
 
 /** The cell so many steps away, if the grid reaches that far. */
-function stepFrom(cell, direction, steps, side) {
+export function stepFrom(cell, direction, steps, side) {
   const x = (cell % side) + direction[0] * steps;
   const y = Math.floor(cell / side) + direction[1] * steps;
   return x >= 0 && y >= 0 && x < side && y < side ? y * side + x : undefined;

@@ -1,7 +1,7 @@
 // Dealing a word search. wordHunt.js plays it.
 import {pickOne, shuffle} from '../chance';
 import {range, unique} from '../lists';
-import {DIRECTIONS, runFrom, searchFor} from './letterGrid';
+import {DIRECTIONS, runFrom, searchFor, stepFrom} from './letterGrid';
 import {apartFrom, playableWords} from './letters';
 import {RUDE_WORDS} from './rudeWords';
 
@@ -30,15 +30,13 @@ const findRudeRuns = searchFor(RUDE_WORDS);
 /** A run with room for the word, which may cross others at a shared letter. */
 function roomFor(word, letters, side, directions, random) {
   const starts = shuffle(range(side * side), random);
-  const hasRoom = run =>
-    run.length === word.length &&
-    run.every((cell, i) => !letters[cell] || letters[cell] === word[i]);
+  const fits = (start, direction) => (letter, steps) =>
+    [null, letter].includes(letters[stepFrom(start, direction, steps, side)]);
+  const spelling = [...word];
   for (const direction of directions) {
-    for (const start of starts) {
-      const run = runFrom(start, direction, word.length, side);
-      if (hasRoom(run)) {
-        return run;
-      }
+    const start = starts.find(cell => spelling.every(fits(cell, direction)));
+    if (start !== undefined) {
+      return runFrom(start, direction, word.length, side);
     }
   }
 }

@@ -7,7 +7,7 @@ import {
 import Tappable from '../../../components/buttons/Tappable';
 import {useLanguage} from '../../../data/Store/hooks';
 import {pointOf} from '../../../logic/games/letterGrid';
-import {arrange} from '../../../styles/arrange';
+import {inRowsOf} from '../../../logic/lists';
 import {radius, shadow} from '../../../styles/measures';
 import {palette} from '../../../styles/palette';
 import {fonts} from '../../../styles/type';
@@ -21,7 +21,7 @@ const Cell = memo(function LetterCell({
   cell,
   letter,
   side,
-  size,
+  fontSize,
   isChosen,
   isFound,
   isHinted,
@@ -30,7 +30,7 @@ const Cell = memo(function LetterCell({
 }) {
   const {t} = useLanguage();
   const {x, y} = pointOf(cell, side);
-  const ink = isFound && !isChosen && !isHinted ? 'white' : 'lead';
+  const isOnRibbon = isFound && !isChosen && !isHinted;
   return (
     <Tappable
       aria-checked={isChosen}
@@ -42,20 +42,11 @@ const Cell = memo(function LetterCell({
       })}
       onPress={() => onTap(cell)}
       role="checkbox"
-      style={[
-        arrange.centre,
-        styles.cell,
-        {height: size, left: x * size, top: y * size, width: size},
-        isHinted && styles.hinted,
-      ]}
+      style={[styles.cell, isHinted && styles.hinted]}
       testID={`search.cell.${cell}`}>
       <Text
         allowFontScaling={false}
-        selectable={false}
-        style={[
-          styles.letter,
-          {color: palette[ink], fontSize: 6 + size * 0.38},
-        ]}>
+        style={[styles.letter, isOnRibbon && styles.onRibbon, {fontSize}]}>
         {letter}
       </Text>
     </Tappable>
@@ -74,6 +65,20 @@ export default function LetterGrid({round: {side, letters}, hunt, width}) {
   });
   const chosen = stroke ?? hunt.run;
   const found = hunt.found.flatMap(word => word.cells);
+  const cells = letters.map((letter, cell) => (
+    <Cell
+      cell={cell}
+      disabled={hunt.isComplete}
+      fontSize={6 + cellSize * 0.38}
+      isChosen={chosen.includes(cell)}
+      isFound={found.includes(cell)}
+      isHinted={hunt.hinted?.cells[0] === cell && !chosen.includes(cell)}
+      key={cell}
+      letter={letter}
+      onTap={tap}
+      side={side}
+    />
+  ));
   return (
     <GestureHandlerRootView
       style={[styles.frame, hunt.isComplete && styles.shining]}>
@@ -82,27 +87,21 @@ export default function LetterGrid({round: {side, letters}, hunt, width}) {
           collapsable={false}
           style={{height: side * cellSize, width: side * cellSize}}>
           <Quarries side={side} />
-          {hunt.found.map(({id, cells, hue}) => (
-            <Ribbon cells={cells} colour={hue} key={id} {...grid} />
+          {hunt.found.map(word => (
+            <Ribbon
+              cells={word.cells}
+              colour={word.hue}
+              key={word.id}
+              {...grid}
+            />
           ))}
           {chosen.length > 0 && (
             <Ribbon cells={chosen} colour="amber" {...grid} />
           )}
-          {letters.map((letter, cell) => (
-            <Cell
-              cell={cell}
-              disabled={hunt.isComplete}
-              isChosen={chosen.includes(cell)}
-              isFound={found.includes(cell)}
-              isHinted={
-                hunt.hinted?.cells[0] === cell && !chosen.includes(cell)
-              }
-              key={cell}
-              letter={letter}
-              onTap={tap}
-              side={side}
-              size={cellSize}
-            />
+          {inRowsOf(side, cells).map((row, index) => (
+            <View key={index} style={styles.row}>
+              {row}
+            </View>
           ))}
         </View>
       </GestureDetector>
@@ -122,13 +121,17 @@ const styles = StyleSheet.create({
   shining: {
     boxShadow: `0px 0px 0px 3px ${palette.amber}, 0px 0px 18px 6px ${palette.glow}`,
   },
-  cell: {position: 'absolute'},
+  row: {flex: 1, flexDirection: 'row'},
+  cell: {alignItems: 'center', flex: 1, justifyContent: 'center'},
   hinted: {
     backgroundColor: palette.glow,
-    borderColor: palette.bronze,
     borderRadius: radius.round,
-    borderWidth: 3,
-    boxShadow: `0px 0px 10px 3px ${palette.amber}`,
+    boxShadow: `inset 0px 0px 0px 3px ${palette.bronze}, 0px 0px 10px 3px ${palette.amber}`,
   },
-  letter: {fontFamily: fonts.strong, includeFontPadding: false},
+  letter: {
+    color: palette.lead,
+    fontFamily: fonts.strong,
+    includeFontPadding: false,
+  },
+  onRibbon: {color: palette.white},
 });
