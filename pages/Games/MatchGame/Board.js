@@ -1,13 +1,14 @@
 import {View} from 'react-native';
 import Settle from '../../../components/dragging/Settle';
 import {useLanguage} from '../../../data/Store/hooks';
+import {inRowsOf} from '../../../logic/lists';
 import {arrange} from '../../../styles/arrange';
 import {fitWindows, useRoom} from '../boards/windows/useRoom';
 import WindowBoard from '../boards/windows/WindowBoard';
 import {useCards} from './logic';
 import MemoryCard from './MemoryCard';
 
-const DEAL_EVERY_MS = 25;
+const ROW_EVERY_MS = 90;
 
 export default function Board({round, onFinish}) {
   const {t} = useLanguage();
@@ -20,24 +21,28 @@ export default function Board({round, onFinish}) {
     title: cards.named?.title,
     onNext: () => onFinish({correct, total}),
   };
+  const renderCard = (card, index) => (
+    <MemoryCard
+      card={card}
+      isFaceUp={cards.isFaceUp(card)}
+      isFound={cards.isFound(card)}
+      isHinted={cards.hinted === card}
+      key={card.id}
+      number={index + 1}
+      onTurn={cards.turn}
+      width={width}
+    />
+  );
   return (
     <WindowBoard done={done} ending={ending} note={cards.note} total={total}>
-      <View
-        style={[
-          arrange.wrappingRow,
-          {gap: room.gap, width: columns * (width + room.gap)},
-        ]}>
-        {round.cards.map((card, index) => (
-          <Settle delay={index * DEAL_EVERY_MS} key={card.id} scale={0.8}>
-            <MemoryCard
-              card={card}
-              isFaceUp={cards.isFaceUp(card)}
-              isFound={cards.isFound(card)}
-              isHinted={cards.hinted === card}
-              number={index + 1}
-              onPress={() => cards.turn(card)}
-              width={width}
-            />
+      <View style={[arrange.centredStack, {gap: room.gap}]}>
+        {inRowsOf(columns, round.cards.map(renderCard)).map((row, index) => (
+          <Settle
+            delay={index * ROW_EVERY_MS}
+            key={index}
+            scale={0.9}
+            style={[arrange.row, {gap: room.gap}]}>
+            {row}
           </Settle>
         ))}
       </View>

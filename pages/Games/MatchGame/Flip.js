@@ -1,19 +1,27 @@
 import {useEffect, useState} from 'react';
-import {Animated, View} from 'react-native';
+import {Animated} from 'react-native';
 import {glide} from '../../../components/layout/motion';
 import {useStillness} from '../../../components/layout/useStillness';
 import {arrange} from '../../../styles/arrange';
 
 const FLIP_MS = 340;
 
-/** Turns between a `back` and a `face` of the same size. Under reduced motion they fade instead. */
+/**
+ * Fills its parent and turns between a `back` and a `face`, which is not drawn
+ * before the first turn. Under reduced motion they fade instead.
+ */
 export default function Flip({isFaceUp, back, face}) {
   const isStill = useStillness();
-  const [turn] = useState(() => new Animated.Value(Number(isFaceUp)));
+  const [turn, setTurn] = useState(null);
+  if (isFaceUp && !turn) {
+    setTurn(new Animated.Value(0));
+  }
   useEffect(() => {
-    const turning = glide(turn, Number(isFaceUp), isStill ? 150 : FLIP_MS);
-    turning.start();
-    return () => turning.stop();
+    if (turn) {
+      const turning = glide(turn, Number(isFaceUp), isStill ? 150 : FLIP_MS);
+      turning.start();
+      return () => turning.stop();
+    }
   }, [isFaceUp, isStill, turn]);
 
   const over = (inputRange, outputRange) =>
@@ -27,14 +35,16 @@ export default function Flip({isFaceUp, back, face}) {
           transform: [{perspective: 700}, {rotateY: over([0, 1], angles)}],
         };
   return (
-    <View>
-      <Animated.View style={side([0, 1], ['-180deg', '0deg'])}>
-        {face}
-      </Animated.View>
+    <>
+      {turn && (
+        <Animated.View style={side([0, 1], ['-180deg', '0deg'])}>
+          {face}
+        </Animated.View>
+      )}
       <Animated.View
-        style={[arrange.backdrop, side([1, 0], ['0deg', '180deg'])]}>
+        style={[arrange.backdrop, turn && side([1, 0], ['0deg', '180deg'])]}>
         {back}
       </Animated.View>
-    </View>
+    </>
   );
 }

@@ -1,9 +1,10 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Tappable from '../../../components/buttons/Tappable';
 import Badge from '../../../components/dragging/Badge';
 import Settle from '../../../components/dragging/Settle';
 import Backdrop from '../../../components/pictures/Backdrop';
-import Picture from '../../../components/pictures/Picture';
+import Picture, {PICTURE_RATIO} from '../../../components/pictures/Picture';
 import {useLanguage} from '../../../data/Store/hooks';
 import Backlight from '../boards/Backlight';
 import Flip from './Flip';
@@ -15,13 +16,14 @@ function stateOf({isFaceUp, isFound, isHinted}) {
   return isHinted ? 'hinted' : 'faceDown';
 }
 
-export default function MemoryCard({card, number, width, onPress, ...state}) {
+function MemoryCard({card, number, width, onTurn, ...state}) {
   const {t} = useLanguage();
   const {id, imageKey, title} = card;
   return (
     <Tappable
       label={t(`games.match-game.card.${stateOf(state)}`, {number, title})}
-      onPress={onPress}
+      onPress={() => onTurn(card)}
+      style={{width, height: width * PICTURE_RATIO}}
       testID={`memory.card.${id}`}>
       {state.isFound && <Backlight width={width} />}
       <Flip
@@ -42,6 +44,8 @@ export default function MemoryCard({card, number, width, onPress, ...state}) {
     </Tappable>
   );
 }
+
+export default memo(MemoryCard);
 
 const styles = StyleSheet.create({
   corner: {position: 'absolute', right: 2, top: 2},

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useLanguage} from '../../../data/Store/hooks';
 import {
   ALL_FACE_DOWN,
@@ -22,6 +22,10 @@ export function useCards(round) {
   return {
     ...cards,
     note: lampWords(cards, t),
-    turn: card => setPlay(before => turnCard(round, before, card)),
+    // Kept the same, so that a turn redraws only the cards it changes.
+    turn: useCallback(
+      card => setPlay(before => turnCard(round, before, card)),
+      [round],
+    ),
   };
 }
