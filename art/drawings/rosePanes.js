@@ -1,8 +1,9 @@
 // Cuts the rose window: a pane for each day of a leap year, and a ring of 15 for saints who share a day.
 import {area, minus} from '../engine/cut.js';
-import {bounds, mirror, polar, range} from '../engine/shapes.js';
+import {bounds, mirror, polar, range, star} from '../engine/shapes.js';
 import {pathData} from '../outputs/svg.js';
 import {CREAM, GLOW, GOLD, HUES, tint} from './colours.js';
+import {polygon} from './markup.js';
 
 export const PETAL = 'M-10.84 -58L-33.36 -142A34.5 34.5 0 1 1 33.36 -142L10.84 -58Q0 -60 -10.84 -58Z';
 export const PETAL_HUES = ['ruby', 'sapphire', 'emerald', 'violet'];
@@ -93,5 +94,13 @@ function traced({outline}) {
   return {d: pathData([clockwise(outline)], {tolerance: 0.25}), x, y};
 }
 
-/** What the app needs to dim unlit panes and to fly a star to one. */
-export const rosePanes = {petal: PETAL, months: MONTHS.map(panes => panes.map(traced)), heart: HEART.map(traced)};
+/** The star beside each petal, which lights when its month is full. */
+export const MONTH_STARS = range(12).map(month => polygon(star(...polar(0, 0, 188, month * 30 + 15), 10, 5, 5)));
+
+/** What the app needs to dim unlit panes, to fly a star to one and to mark a full month. */
+export const rosePanes = {
+  petal: PETAL,
+  months: MONTHS.map(panes => panes.map(traced)),
+  heart: HEART.map(traced),
+  monthStars: MONTH_STARS,
+};

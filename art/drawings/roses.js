@@ -3,8 +3,8 @@ import {range, star} from '../engine/shapes.js';
 import {CREAM, GOLD, LINEN, WALL, tint} from './colours.js';
 import {emblem, placed} from './emblems.js';
 import {inHues} from './jewel.js';
-import {circle, drawing, filled, glass, leaded, polygon, stroked, turned} from './markup.js';
-import {HEART, MONTHS, PETAL, PETAL_HUES} from './rosePanes.js';
+import {circle, drawing, filled, glass, group, leaded, polygon, stroked, turned} from './markup.js';
+import {HEART, MONTH_STARS, MONTHS, PETAL, PETAL_HUES} from './rosePanes.js';
 
 const SMALL_PETAL = 'M-12.4 -46.4L-37.3 -139A38.6 38.6 0 1 1 37.3 -139L12.4 -46.4A48 48 0 0 0 -12.4 -46.4Z';
 const UNLIT = {ruby: '#63394d', sapphire: '#2a4d7a', emerald: '#245c50', violet: '#474272'};
@@ -25,6 +25,7 @@ export const roses = {
     eachMonth(() => stroked(PETAL, 2.4)),
     leaded(2.4, filled(circle(0, 0, 51), 'none'), filled(circle(0, 0, 34), CREAM)),
     placed(emblem('lamp'), -2, -2, 50),
+    group('opacity=".16"', filled(MONTH_STARS.join(''), GOLD)),
   ),
   rosette: centred(
     240,

@@ -18,3 +18,4 @@ export const PANES = new Map([
 ]);
 
 export const PETAL_OUTLINE = geometry.petal;
+export const MONTH_STARS = geometry.monthStars;

@@ -6,7 +6,7 @@ import Page from '../../components/layout/Page';
 import {useScreen} from '../../components/layout/useScreen';
 import Star from '../../components/pictures/Star';
 import MonthStepper from '../../components/saints/MonthStepper';
-import Rose, {alongPetal} from '../../components/saints/Rose';
+import Rose from '../../components/saints/Rose';
 import SaintRow from '../../components/saints/SaintRow';
 import {useOpenSaint} from '../../components/saints/useOpenSaint';
 import Copy from '../../components/text/Copy';
@@ -18,6 +18,12 @@ import {arrange} from '../../styles/arrange';
 import {radius, space} from '../../styles/measures';
 import {palette} from '../../styles/palette';
 import {useRoseWindow} from './logic';
+
+/** Moves a centred thing out along a petal; January, 0, points up. */
+const alongPetal = (petal, distance) => ({
+  position: 'absolute',
+  transform: [{rotate: `${petal * 30}deg`}, {translateY: -distance}],
+});
 
 function Dial({month}) {
   const {formatFeast} = useLanguage();
