@@ -2,6 +2,8 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import {ScreenProvider} from './components/layout/useScreen';
+import {StillnessProvider} from './components/layout/useStillness';
 import Notices from './components/notices/Notices';
 import {ServicesContext} from './data/services';
 import Store from './data/Store/Store';
@@ -13,10 +15,14 @@ export default function App({services}) {
     <ServicesContext value={services}>
       <Store>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <Pauses>
-            <PageStack />
-          </Pauses>
-          <Notices />
+          <ScreenProvider>
+            <StillnessProvider>
+              <Pauses>
+                <PageStack />
+              </Pauses>
+              <Notices />
+            </StillnessProvider>
+          </ScreenProvider>
         </SafeAreaProvider>
       </Store>
     </ServicesContext>

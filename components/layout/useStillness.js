@@ -1,8 +1,12 @@
-import {useEffect, useState} from 'react';
+import {createContext, useContext, useEffect, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
+const StillnessContext = createContext(false);
+
 /** Whether the reader has asked the device for reduced motion. */
-export function useStillness() {
+export const useStillness = () => useContext(StillnessContext);
+
+export function StillnessProvider({children}) {
   const [isStill, setIsStill] = useState(false);
   useEffect(() => {
     AccessibilityInfo.isReduceMotionEnabled().then(setIsStill);
@@ -12,5 +16,5 @@ export function useStillness() {
     );
     return () => listener.remove();
   }, []);
-  return isStill;
+  return <StillnessContext value={isStill}>{children}</StillnessContext>;
 }

@@ -1,5 +1,6 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
+import {ScreenProvider} from '../../components/layout/useScreen';
 import {ServicesContext} from '../../data/services';
 import Store from '../../data/Store/Store';
 import {ROUTES} from '../../pages/routes';
@@ -13,16 +14,18 @@ export function openPage(name, params, options) {
   const Root = ({services}) => (
     <ServicesContext value={services}>
       <Store>
-        <NavigationContainer
-          initialState={{routes: [{name: 'Beneath'}, {name, params}]}}>
-          <Stack.Navigator
-            screenOptions={{animation: 'none', headerShown: false}}>
-            <Stack.Screen component={Nothing} name="Beneath" />
-            {Object.entries(ROUTES).map(([route, load]) => (
-              <Stack.Screen getComponent={load} key={route} name={route} />
-            ))}
-          </Stack.Navigator>
-        </NavigationContainer>
+        <ScreenProvider>
+          <NavigationContainer
+            initialState={{routes: [{name: 'Beneath'}, {name, params}]}}>
+            <Stack.Navigator
+              screenOptions={{animation: 'none', headerShown: false}}>
+              <Stack.Screen component={Nothing} name="Beneath" />
+              {Object.entries(ROUTES).map(([route, load]) => (
+                <Stack.Screen getComponent={load} key={route} name={route} />
+              ))}
+            </Stack.Navigator>
+          </NavigationContainer>
+        </ScreenProvider>
       </Store>
     </ServicesContext>
   );
