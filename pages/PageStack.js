@@ -1,4 +1,4 @@
-import {NavigationContainer} from '@react-navigation/native';
+import {NavigationContainer, useIsFocused} from '@react-navigation/native';
 import {
   CardStyleInterpolators,
   createStackNavigator,
@@ -6,6 +6,7 @@ import {
 import {useMemo} from 'react';
 import {useStillness} from '../components/layout/useStillness';
 import {useSaved} from '../data/Store/hooks';
+import LaggingProgress from '../data/Store/LaggingProgress';
 import {arrange} from '../styles/arrange';
 import PageGuard from './PageGuard';
 import {ROUTES, WELCOME_ROUTES} from './routes';
@@ -29,7 +30,16 @@ const SLIDING = pageOptions(CardStyleInterpolators.forHorizontalIOS, 260);
 const FADING = pageOptions(CardStyleInterpolators.forFadeFromCenter, 150);
 const NO_TITLE = {enabled: false};
 
-const guarded = ({children}) => <PageGuard>{children}</PageGuard>;
+/** A tap never waits for the pages beneath the open one. */
+function PageFrame({children}) {
+  return (
+    <LaggingProgress lags={!useIsFocused()}>
+      <PageGuard>{children}</PageGuard>
+    </LaggingProgress>
+  );
+}
+
+const framed = ({children}) => <PageFrame>{children}</PageFrame>;
 
 export default function PageStack() {
   const routes = useSaved('settings').welcomed ? ROUTES : WELCOME_ROUTES;
@@ -38,7 +48,7 @@ export default function PageStack() {
   return useMemo(
     () => (
       <NavigationContainer documentTitle={NO_TITLE}>
-        <Stack.Navigator screenLayout={guarded} screenOptions={options}>
+        <Stack.Navigator screenLayout={framed} screenOptions={options}>
           {Object.entries(routes).map(([name, load]) => (
             <Stack.Screen getComponent={load} key={name} name={name} />
           ))}

@@ -1,7 +1,8 @@
+import {memo} from 'react';
 import {Image} from 'react-native';
 
 /** Bundled pictures appear at once. Screen readers get the words beside them instead. */
-export default function Bitmap({width, height = width, style, ...rest}) {
+function Bitmap({width, height = width, style, ...rest}) {
   return (
     <Image
       aria-hidden
@@ -12,3 +13,5 @@ export default function Bitmap({width, height = width, style, ...rest}) {
     />
   );
 }
+
+export default memo(Bitmap);

@@ -1,7 +1,8 @@
 import {MaterialIcons} from '@react-native-vector-icons/material-icons/static';
+import {memo} from 'react';
 import {palette} from '../../styles/palette';
 
-export default function Icon({name, size = 24, colour = 'verdigris', style}) {
+function Icon({name, size = 24, colour = 'verdigris', style}) {
   return (
     <MaterialIcons
       aria-hidden
@@ -12,3 +13,5 @@ export default function Icon({name, size = 24, colour = 'verdigris', style}) {
     />
   );
 }
+
+export default memo(Icon);

@@ -12,18 +12,14 @@ export function useSaintSearch() {
   const [filter, setFilter] = useState('all');
   const query = useDeferredValue(typed);
 
-  const names = useMemo(
-    () => library.all('saints').map(saint => foldText(saint.name[locale])),
-    [locale],
-  );
   const saints = useMemo(() => {
     const terms = searchTerms(query);
     const isWanted = ({id}) =>
       filter === 'all' || id in stars === (filter === 'starred');
-    return library
-      .all('saints')
-      .filter((saint, i) => isWanted(saint) && matchesTerms(names[i], terms));
-  }, [names, query, filter, stars]);
+    const isSought = ({name}) =>
+      !query || matchesTerms(foldText(name[locale]), terms);
+    return library.all('saints').filter(isWanted).filter(isSought);
+  }, [locale, query, filter, stars]);
 
   return {
     typed,
