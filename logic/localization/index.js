@@ -22,10 +22,9 @@ export const capitalise = text => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function languageFor(locale) {
   DATE_NAMES[locale]?.();
-  const i18n = new I18n(
-    {[locale]: TRANSLATIONS[locale]()},
-    {locale, missingBehavior: 'error'},
-  );
+  const i18n = new I18n({}, {locale, missingBehavior: 'error'});
+  // The constructor would copy every phrase, which slows the start.
+  i18n.translations = {[locale]: TRANSLATIONS[locale]()};
   // French counts zero as singular, unless a phrase has its own wording for none.
   i18n.pluralization.register('fr', (_, count) => [
     ...(count === 0 ? ['zero'] : []),

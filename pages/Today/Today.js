@@ -3,19 +3,23 @@ import {StyleSheet, View} from 'react-native';
 import QuietButton from '../../components/buttons/QuietButton';
 import AfterFirstFrame from '../../components/layout/AfterFirstFrame';
 import Column from '../../components/layout/Column';
+import {onFirstUse} from '../../components/layout/onFirstUse';
 import Page from '../../components/layout/Page';
 import {useScreen} from '../../components/layout/useScreen';
-import LanguagePopup from '../../components/popups/LanguagePopup';
 import VerseCard from '../../components/text/VerseCard';
 import {library} from '../../data/Library';
 import {useLanguage, useToday} from '../../data/Store/hooks';
 import {arrange} from '../../styles/arrange';
 import {space, widths} from '../../styles/measures';
-import WalkCard from '../Walk/WalkCard';
 import SaintOfTheDay from './SaintOfTheDay';
-import Tiles from './Tiles';
 import TodayHeader from './TodayHeader';
 import WordCard from './WordCard';
+
+const LanguagePopup = onFirstUse(() =>
+  require('../../components/popups/LanguagePopup'),
+);
+const Tiles = onFirstUse(() => require('./Tiles'));
+const WalkCard = onFirstUse(() => require('../Walk/WalkCard'));
 
 export default function Today({navigation}) {
   const {t} = useLanguage();
