@@ -1,6 +1,3 @@
-import drawings from '../../assets/colouring';
-import lineArt from '../../assets/lineArt';
-
 /** A page's regions and ink, as art/outputs/colouring.js writes them. */
-export const colouringDrawing = svgKey => drawings[svgKey]();
-export const lineArtSource = svgKey => lineArt[svgKey]();
+export {default as colouringDrawing} from '../../assets/colouring';
+export {default as lineArtSource} from '../../assets/lineArt';

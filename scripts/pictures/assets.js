@@ -18,14 +18,15 @@ export function writeAsset(file, contents) {
   writeFileSync(file, contents);
 }
 
+/** A switch, because a map of loaders would be built whole at the start. */
 function writeIndex(folder, files) {
   const lines = files.map(
     file =>
-      `  '${path.parse(file).name}': () => require('.${file.slice(folder.length)}'),\n`,
+      `    case '${path.parse(file).name}': return require('.${file.slice(folder.length)}');\n`,
   );
   writeAsset(
     `${folder}/index.js`,
-    `// Written by \`npm run pictures\`.\nexport default {\n${lines.sort().join('')}};\n`,
+    `// Written by \`npm run pictures\`.\nexport default function load(name) {\n  switch (name) {\n${lines.sort().join('')}  }\n}\n`,
   );
 }
 
