@@ -1,25 +1,22 @@
 // Days are local dates written YYYY-MM-DD.
 import moment from 'moment';
 
-const FORMAT = 'YYYY-MM-DD';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-const midnightOf = day => moment.utc(Date.parse(day));
-
-export const dayOf = time => moment(time).format(FORMAT);
+export const dayOf = time => moment(time).format('YYYY-MM-DD');
 
 /** Read as UTC, where every day is 24 hours long. */
-export const daysSinceEpoch = day => midnightOf(day) / DAY_MS;
+export const daysSinceEpoch = day => Date.parse(day) / DAY_MS;
 
 export const daysBetween = (from, to) =>
   daysSinceEpoch(to) - daysSinceEpoch(from);
 
 export const addDays = (day, count) =>
-  midnightOf(day).add(count, 'days').format(FORMAT);
+  new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
 
 export const msUntilMidnight = time => moment(time).endOf('day') + 1 - time;
 
 export const yearOf = day => Number(day.slice(0, 4));
 
 /** 0 is Sunday. */
-export const weekdayOf = day => midnightOf(day).day();
+export const weekdayOf = day => new Date(day).getUTCDay();
