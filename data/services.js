@@ -4,7 +4,7 @@ import {createContext, useContext} from 'react';
  * What the app needs from the device. Every entry point hands these to App.
  *
  * @typedef {object} Services
- * @property {{get(key): Promise<?string>, set(key, text): Promise, remove(key): Promise}} storage
+ * @property {{get(key): Promise<?string>, getMany(keys): Promise<object>, set(key, text): Promise, remove(key): Promise}} storage
  * @property {{now(): number, elapsed(): number, schedule(task, ms): Function}} clock
  *   `elapsed` is monotonic; `schedule` returns a function that cancels the task.
  * @property {{isActive(): boolean, subscribe(listener): Function}} foreground

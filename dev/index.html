@@ -5,6 +5,22 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <link rel="icon" href="data:," />
     <title>Lucerna</title>
+    <!-- Phones get these fonts from their native projects. -->
+    <!-- prettier-ignore -->
+    <% Object.entries({
+      'MaterialIcons-Regular': require('@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf'),
+      'Lexend-Regular': require('../assets/fonts/Lexend-Regular.ttf'),
+      'Lexend-SemiBold': require('../assets/fonts/Lexend-SemiBold.ttf'),
+      'YoungSerif-Regular': require('../assets/fonts/YoungSerif-Regular.ttf'),
+    }).forEach(([family, url]) => { %>
+    <link rel="preload" as="font" href="<%= url %>" crossorigin />
+    <style>
+      @font-face {
+        font-family: '<%= family %>';
+        src: url('<%= url %>');
+      }
+    </style>
+    <% }) %>
     <style>
       html,
       body,

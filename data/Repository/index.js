@@ -17,8 +17,8 @@ export function createRepository(storage) {
   }
 
   /** Rejects when the key cannot be read, in which case it must not be written. */
-  async function read(key) {
-    const text = await storage.get(key);
+  async function read(key, texts) {
+    const text = texts ? texts[key] : await storage.get(key);
     const data = text ? decode(key, text) : KEYS[key].empty;
     if (data === undefined) {
       await setAside(key, text);
@@ -27,7 +27,11 @@ export function createRepository(storage) {
   }
 
   async function load() {
-    const reads = await Promise.allSettled(KEY_NAMES.map(read));
+    // If the one query fails, each key is asked for alone, so that a bad key hides no other.
+    const texts = await storage.getMany(KEY_NAMES).catch(() => null);
+    const reads = await Promise.allSettled(
+      KEY_NAMES.map(key => read(key, texts)),
+    );
     KEY_NAMES.forEach((key, i) => {
       stored[key] = reads[i].value ?? fallbackOf(key);
     });

@@ -10,6 +10,12 @@ export function memoryStorage(entries = []) {
     failsToRead: () => false,
     failsToWrite: () => false,
     get: key => unless(storage.failsToRead(key), () => texts.get(key) ?? null),
+    getMany: keys =>
+      unless(
+        keys.some(key => storage.failsToRead(key)),
+        () =>
+          Object.fromEntries(keys.map(key => [key, texts.get(key) ?? null])),
+      ),
     set: (key, text) =>
       unless(storage.failsToWrite(key), () => texts.set(key, text)),
     remove: key => unless(storage.failsToWrite(key), () => texts.delete(key)),
