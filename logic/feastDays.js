@@ -14,10 +14,12 @@ export const feastOn = day => day.slice(5);
 export const monthOfFeast = feast => Number(feast.slice(0, 2));
 export const dayOfFeast = feast => Number(feast.slice(3));
 
-export const feastsOfMonth = month =>
-  range(MONTH_LENGTHS[month - 1]).map(i => feastOf({month, day: i + 1}));
+const MONTHS = MONTH_LENGTHS.map((length, month) =>
+  range(length).map(day => feastOf({month: month + 1, day: day + 1})),
+);
+const RING = MONTHS.flat();
 
-const RING = range(12).flatMap(i => feastsOfMonth(i + 1));
+export const feastsOfMonth = month => MONTHS[month - 1];
 
 export const stepFeast = (feast, steps) =>
   RING[wrap(RING.indexOf(feast) + steps, RING.length)];

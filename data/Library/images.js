@@ -1,11 +1,12 @@
-import changedSource from '../../assets/differences';
-import drawingSource from '../../assets/drawings';
 import pictureSource from '../../assets/pictures';
-import thumbnail from '../../assets/thumbnails';
 
-/** `changedSource` gives a picture's twin in Spot the Difference. */
-export {changedSource, drawingSource, pictureSource};
+export {default as drawingSource} from '../../assets/drawings';
+export {pictureSource};
 
+/** A picture's twin in Spot the Difference. */
+export const changedSource = imageKey =>
+  require('../../assets/differences').default(imageKey);
 /** Cards are small already, so they have no thumbnails. */
 export const thumbnailSource = imageKey =>
-  thumbnail(imageKey) ?? pictureSource(imageKey);
+  require('../../assets/thumbnails').default(imageKey) ??
+  pictureSource(imageKey);

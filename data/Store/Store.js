@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useReducer, useState} from 'react';
+import {useCallback, useMemo, useReducer} from 'react';
 import {languageFor} from '../../logic/localization';
 import {pauseFor} from '../../logic/screenTime';
 import {useServices} from '../services';
@@ -15,16 +15,19 @@ const noticeToShow = ({notices, isHushed}, pause) =>
   (isHushed || pause ? undefined : notices[0]);
 
 function Slices({state, send, children}) {
-  const [suggestedLocale] = useState(useServices().suggestLocale);
+  const {suggestLocale} = useServices();
   const {saved, today, unread} = state;
-  const locale = saved.settings.locale ?? suggestedLocale;
+  const {locale} = saved.settings;
   const pause = pauseFor(saved.usage, today, saved.settings);
   useTimekeeping(state, send);
 
   const slices = {
     ...saved,
     actions: useMemo(() => createActions(send), [send]),
-    language: useMemo(() => languageFor(locale), [locale]),
+    language: useMemo(
+      () => languageFor(locale ?? suggestLocale()),
+      [locale, suggestLocale],
+    ),
     today,
     pause,
     notice: noticeToShow(state, pause),

@@ -1,6 +1,5 @@
 // The real services, apart from the WebView, which has no browser build.
 import {AppState, PixelRatio} from 'react-native';
-import {findBestLanguageTag} from 'react-native-localize';
 import {LOCALES} from '../../logic/localization';
 import {openStorage} from './storage';
 
@@ -27,10 +26,12 @@ export const deviceServices = {
     const request = requestIdleCallback(task);
     return () => cancelIdleCallback(request);
   },
-  suggestLocale: () => findBestLanguageTag(LOCALES)?.languageTag ?? 'en',
   textScale: () => PixelRatio.getFontScale(),
   random: () => Math.random(),
-  // These two libraries load on first use, to keep them out of the start.
+  // These libraries load on first use, to keep them out of the start.
+  suggestLocale: () =>
+    require('react-native-localize').findBestLanguageTag(LOCALES)
+      ?.languageTag ?? 'en',
   isOnline: () => require('./connectivity').isOnline(),
   newSalt: () => require('react-native-uuid').default.v4(),
 };

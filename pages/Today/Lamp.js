@@ -1,6 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
+import AfterFirstFrame from '../../components/layout/AfterFirstFrame';
 import {glide} from '../../components/layout/motion';
 import {useStillness} from '../../components/layout/useStillness';
 import Backdrop from '../../components/pictures/Backdrop';
@@ -11,7 +12,7 @@ const BREATH_MS = 2400;
 /** The flame then rests, so that an open page costs no battery. */
 const BREATHS = 4;
 
-export default function Lamp() {
+function Flame() {
   const isStill = useStillness();
   const [breath] = useState(() => new Animated.Value(0));
   useFocusEffect(
@@ -30,12 +31,20 @@ export default function Lamp() {
     outputRange: [1, 1.18, 1],
   });
   return (
+    <Animated.View
+      style={[arrange.backdrop, styles.flame, {transform: [{scaleY}]}]}>
+      <Backdrop name="niche-flame" />
+    </Animated.View>
+  );
+}
+
+export default function Lamp() {
+  return (
     <View style={styles.niche}>
       <Backdrop name="niche" />
-      <Animated.View
-        style={[arrange.backdrop, styles.flame, {transform: [{scaleY}]}]}>
-        <Backdrop name="niche-flame" />
-      </Animated.View>
+      <AfterFirstFrame>
+        <Flame />
+      </AfterFirstFrame>
     </View>
   );
 }
