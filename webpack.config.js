@@ -1,6 +1,7 @@
 // The browser preview. Phones are bundled by Metro.
 const path = require('path');
 const HtmlWebpackPlugin = require('html-webpack-plugin');
+const {inlineRequiresPlugin} = require('metro-transform-plugins');
 const TerserPlugin = require('terser-webpack-plugin');
 const {DefinePlugin} = require('webpack');
 
@@ -28,6 +29,16 @@ module.exports = (env, {mode}) => ({
             ],
           ],
           plugins: ['react-native-worklets/plugin'],
+        },
+      },
+      // As on phones, the parts of lodash that i18n-js never calls are never loaded.
+      {
+        test: /node_modules[\\/]lodash[\\/]/,
+        loader: 'babel-loader',
+        options: {
+          configFile: false,
+          cacheDirectory: true,
+          plugins: [inlineRequiresPlugin],
         },
       },
       {test: /\.js$/, resolve: {fullySpecified: false}},
