@@ -1,5 +1,5 @@
 // Tells the store about minutes, midnight, and leaving or entering the foreground.
-import {useEffect} from 'react';
+import {useDeferredValue, useEffect} from 'react';
 import {msUntilMidnight} from '../../logic/days';
 import {lockMsLeft} from '../../logic/lockout';
 import {msUntilTick} from '../../logic/screenTime';
@@ -32,6 +32,14 @@ export function useTimekeeping({saved, today, activeSince}, send) {
   }, [clock, send, tickAt, activeSince]);
 
   // A timer ends the PIN lock, so a clock set back cannot lengthen it.
+  // A day's medals are looked up once its first page is drawn.
+  const shownDay = useDeferredValue(today, null);
+  useEffect(() => {
+    if (shownDay) {
+      send('dayShown');
+    }
+  }, [send, shownDay]);
+
   const {lockout} = saved;
   useEffect(() => {
     if (lockout.lockedAt !== null) {

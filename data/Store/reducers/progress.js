@@ -35,6 +35,7 @@ const without = (map, id) =>
   Object.fromEntries(Object.entries(map).filter(([key]) => key !== id));
 
 export const progressReducers = {
+  dayShown: (state, {now}) => awardMedals(state, now),
   saintMet: earning('stars', (stars, {id, now}) =>
     withFirstTime(stars, id, now),
   ),

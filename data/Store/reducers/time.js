@@ -6,7 +6,6 @@ import {
   grantMinutes,
 } from '../../../logic/screenTime';
 import {openDay} from '../../../logic/streak';
-import {awardMedals} from './progress';
 import {changeSaved} from './state';
 
 /** Adds the foreground time since the last count to the day it began on. */
@@ -27,7 +26,7 @@ function countUse(state, {now, elapsed}) {
 function checkDay(state, now) {
   const today = dayOf(now);
   const opened = changeSaved(state, 'streak', streak => openDay(streak, today));
-  return awardMedals({...opened, today}, now);
+  return {...opened, today};
 }
 
 export function arrive(state, {now, elapsed, isActive}) {
