@@ -18,24 +18,26 @@ export default function RowCard({
   const end = mark ?? (
     <Icon colour={chevronColour} name="chevron-right" size={28} />
   );
-  return (
-    <Card style={[styles.card, style]} {...cardProps}>
+  return isStacked ? (
+    <Card style={[styles.card, styles.stacked, style]} {...cardProps}>
       <View style={arrange.row}>
         {picture}
-        <View style={styles.words}>{!isStacked && children}</View>
+        <View style={arrange.fill} />
         {end}
       </View>
-      {isStacked && children}
+      {children}
+    </Card>
+  ) : (
+    <Card style={[styles.card, arrange.row, style]} {...cardProps}>
+      {picture}
+      <View style={styles.words}>{children}</View>
+      {end}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: space.xs,
-    justifyContent: 'center',
-    minHeight: target.main,
-    padding: space.m,
-  },
+  card: {minHeight: target.main, padding: space.m},
+  stacked: {gap: space.xs, justifyContent: 'center'},
   words: {flex: 1, gap: 2},
 });

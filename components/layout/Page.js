@@ -1,7 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {arrange} from '../../styles/arrange';
 import {palette} from '../../styles/palette';
 import Backdrop from '../pictures/Backdrop';
 import Covered from './Covered';
@@ -34,18 +33,18 @@ export default function Page({
     <View style={[styles.page, isDark && styles.nave]} testID={testID}>
       <FocusedStatusBar isDark={isDark} />
       <Backdrop name={isDark ? 'nave' : 'wall'} />
-      <Covered isCovered={Boolean(popup)}>
-        <View style={[arrange.fill, {marginLeft: left, marginRight: right}]}>
-          {title && (
-            <Header
-              action={action}
-              isDark={isDark}
-              onBack={onBack}
-              title={title}
-            />
-          )}
-          {children}
-        </View>
+      <Covered
+        isCovered={Boolean(popup)}
+        style={{marginLeft: left, marginRight: right}}>
+        {title && (
+          <Header
+            action={action}
+            isDark={isDark}
+            onBack={onBack}
+            title={title}
+          />
+        )}
+        {children}
       </Covered>
       {popup}
     </View>

@@ -27,6 +27,14 @@ export default function DayPane({feast, isChosen, onPress}) {
   const met = library.saintIdsOn(feast).map(id => id in stars);
   const isLit = met.includes(true) && !isChosen;
   const glass = isLit ? GLASSES[day % GLASSES.length] : 'linen';
+  const marks = met.map((isMet, i) => (
+    <Icon
+      colour={isLit ? 'glow' : 'slate'}
+      key={i}
+      name={isMet ? 'star' : 'star-outline'}
+      size={18}
+    />
+  ));
   return (
     <Tappable
       label={`${formatFeast(feast)}. ${t(met.includes(false) ? 'saint.starWaiting' : 'saint.starEarned')}`}
@@ -40,16 +48,7 @@ export default function DayPane({feast, isChosen, onPress}) {
       <Copy colour={isLit ? 'white' : 'lead'} keepsSize variant="label">
         {day}
       </Copy>
-      <View style={styles.stars}>
-        {met.map((isMet, i) => (
-          <Icon
-            colour={isLit ? 'glow' : 'slate'}
-            key={i}
-            name={isMet ? 'star' : 'star-outline'}
-            size={18}
-          />
-        ))}
-      </View>
+      {marks.length > 1 ? <View style={styles.stars}>{marks}</View> : marks}
     </Tappable>
   );
 }

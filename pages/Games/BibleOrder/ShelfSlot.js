@@ -14,32 +14,26 @@ export default function ShelfSlot({place, number, card, showsName, shape}) {
   const level = isUpright && styles.level;
   return (
     <View style={[arrange.centre, isUpright && {height: length}]}>
-      <View style={spine}>
-        {card ? (
-          <Settle scale={1.15} style={styles.book}>
-            <Book book={card} emblemStyle={level} length={length} />
-          </Settle>
-        ) : (
-          <View style={styles.gap}>
-            <Copy
-              centred
-              colour="glow"
-              style={[styles.number, level]}
-              variant="name">
-              {number}
+      {card ? (
+        <Settle scale={1.15} style={spine}>
+          <Book book={card} emblemStyle={level} length={length} />
+        </Settle>
+      ) : (
+        <View style={[spine, styles.gap]}>
+          <Copy
+            centred
+            colour="glow"
+            style={[styles.number, level]}
+            variant="name">
+            {number}
+          </Copy>
+          {showsName && (
+            <Copy centred colour="linen" style={arrange.fill} variant="caption">
+              {place.text}
             </Copy>
-            {showsName && (
-              <Copy
-                centred
-                colour="linen"
-                style={arrange.fill}
-                variant="caption">
-                {place.text}
-              </Copy>
-            )}
-          </View>
-        )}
-      </View>
+          )}
+        </View>
+      )}
     </View>
   );
 }
@@ -47,7 +41,6 @@ export default function ShelfSlot({place, number, card, showsName, shape}) {
 const styles = StyleSheet.create({
   stood: {position: 'absolute', transform: [{rotate: '90deg'}]},
   level: {transform: [{rotate: '-90deg'}]},
-  book: {flexGrow: 1},
   gap: {
     alignItems: 'center',
     backgroundColor: palette.nave,
@@ -56,7 +49,6 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderWidth: 1.5,
     flexDirection: 'row',
-    flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
   },
