@@ -46,7 +46,10 @@ module.exports = (env, {mode}) => ({
     ],
   },
   plugins: [
-    new HtmlWebpackPlugin({template: 'dev/index.html'}),
+    new HtmlWebpackPlugin({
+      template: 'dev/index.html',
+      hasFonts: !env.entry?.includes('blank'),
+    }),
     new DefinePlugin({__DEV__: mode === 'development'}),
   ],
   ignoreWarnings: [/expo-font|vector-icons\/get-image/],

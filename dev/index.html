@@ -7,7 +7,7 @@
     <title>Lucerna</title>
     <!-- Phones get these fonts from their native projects. -->
     <!-- prettier-ignore -->
-    <% Object.entries({
+    <% htmlWebpackPlugin.options.hasFonts && Object.entries({
       'MaterialIcons-Regular': require('@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf'),
       'Lexend-Regular': require('../assets/fonts/Lexend-Regular.ttf'),
       'Lexend-SemiBold': require('../assets/fonts/Lexend-SemiBold.ttf'),
