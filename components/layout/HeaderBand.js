@@ -3,6 +3,7 @@ import {arrange} from '../../styles/arrange';
 import {shadow, space} from '../../styles/measures';
 import {palette} from '../../styles/palette';
 import Backdrop from '../pictures/Backdrop';
+import AfterFirstFrame from './AfterFirstFrame';
 import {useScreen} from './useScreen';
 
 /** The ledge with its arcade and sill; transparent in the nave. */
@@ -10,7 +11,11 @@ export default function HeaderBand({isDark, children}) {
   const {insets, gutter} = useScreen();
   return (
     <View style={!isDark && styles.ledge}>
-      {!isDark && <Backdrop name="arcade" />}
+      {!isDark && (
+        <AfterFirstFrame>
+          <Backdrop name="arcade" />
+        </AfterFirstFrame>
+      )}
       <View
         style={[
           arrange.tightRow,

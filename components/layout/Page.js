@@ -3,6 +3,7 @@ import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {palette} from '../../styles/palette';
 import Backdrop from '../pictures/Backdrop';
+import AfterFirstFrame from './AfterFirstFrame';
 import Covered from './Covered';
 import Header from './Header';
 
@@ -32,7 +33,13 @@ export default function Page({
   return (
     <View style={[styles.page, isDark && styles.nave]} testID={testID}>
       <FocusedStatusBar isDark={isDark} />
-      <Backdrop name={isDark ? 'nave' : 'wall'} />
+      {isDark ? (
+        <Backdrop name="nave" />
+      ) : (
+        <AfterFirstFrame>
+          <Backdrop name="wall" />
+        </AfterFirstFrame>
+      )}
       <Covered
         isCovered={Boolean(popup)}
         style={{marginLeft: left, marginRight: right}}>

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Tappable from '../../components/buttons/Tappable';
 import {TONE_INKS, toneSurfaces} from '../../components/buttons/tones';
+import AfterFirstFrame from '../../components/layout/AfterFirstFrame';
 import Card from '../../components/layout/Card';
 import {useScreen} from '../../components/layout/useScreen';
 import Drawing from '../../components/pictures/Drawing';
@@ -66,7 +67,9 @@ function Sill({saint, hasCompany, onOpen}) {
     : Math.max(124, Math.min(betweenBadges, aboveCards, 360));
   return (
     <View style={styles.sill}>
-      <Drawing name="sunburst" style={styles.sunburst} width={520} />
+      <AfterFirstFrame>
+        <Drawing name="sunburst" style={styles.sunburst} width={520} />
+      </AfterFirstFrame>
       {!hasLargeText && <StreakBadge />}
       <Tappable aria-hidden onPress={onOpen} tabIndex={-1}>
         <StoneWindow imageKey={saint.imageKey} style={{width}} />
