@@ -9,6 +9,7 @@ import {ServicesContext} from './data/services';
 import Store from './data/Store/Store';
 import PageStack from './pages/PageStack';
 import Pauses from './pages/Pauses/Pauses';
+import WarmUp from './pages/WarmUp';
 
 export default function App({services}) {
   return (
@@ -21,6 +22,7 @@ export default function App({services}) {
                 <PageStack />
               </Pauses>
               <Notices />
+              <WarmUp />
             </StillnessProvider>
           </ScreenProvider>
         </SafeAreaProvider>

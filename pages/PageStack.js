@@ -10,7 +10,6 @@ import LaggingProgress from '../data/Store/LaggingProgress';
 import {arrange} from '../styles/arrange';
 import PageGuard from './PageGuard';
 import {ROUTES, WELCOME_ROUTES} from './routes';
-import {useWarmUp} from './useWarmUp';
 
 const Stack = createStackNavigator();
 
@@ -44,7 +43,6 @@ const framed = ({children}) => <PageFrame>{children}</PageFrame>;
 export default function PageStack() {
   const routes = useSaved('settings').welcomed ? ROUTES : WELCOME_ROUTES;
   const options = useStillness() ? FADING : SLIDING;
-  useWarmUp();
   return useMemo(
     () => (
       <NavigationContainer documentTitle={NO_TITLE}>

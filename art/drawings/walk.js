@@ -1,21 +1,13 @@
-// The Eucharist walk's glass: the beads of its map, and the window that its five chapters form.
+// The window that the Eucharist walk's five chapters form.
 import {box, range} from '../engine/shapes.js';
 import {arch} from '../kit/frame.js';
-import {CREAM, DARK_LEAD, GLOW, HUES, tint} from './colours.js';
-import {inHues} from './jewel.js';
-import {circle, clipped, drawing, filled, glass, group, leaded, polygon, stroked} from './markup.js';
+import {CREAM, DARK_LEAD, HUES} from './colours.js';
+import {clipped, drawing, filled, glass, group, leaded, polygon, stroked} from './markup.js';
 
 /** From the sill upwards, the way a church window is read. */
 const CHAPTER_HUES = ['ruby', 'sapphire', 'emerald', 'amber', 'violet'];
 const TIER = 200;
 const OUTLINE = polygon(arch(8)[0]);
-
-const bead = hue =>
-  drawing(72, 72, [
-    filled(circle(36, 36, 36), GLOW),
-    filled(circle(36, 36, 32.5), hue.base),
-    glass(circle(36, 36, 28), hue.pale, tint(hue.pale, 0.7)),
-  ]);
 
 function tier(name, index) {
   const {deep, base, mid, bright} = HUES[name];
@@ -30,7 +22,6 @@ function tier(name, index) {
 const beaded = d => [stroked(d, 16, DARK_LEAD), group('stroke-dasharray="0.1 16"', stroked(d, 7, CREAM))];
 
 export const walk = {
-  ...inHues('bead', bead, CHAPTER_HUES),
   'five-tiers': drawing(
     800,
     1000,

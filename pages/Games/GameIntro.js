@@ -1,21 +1,19 @@
 import RowCard from '../../components/buttons/RowCard';
 import Card from '../../components/layout/Card';
 import Column from '../../components/layout/Column';
+import Drawing from '../../components/pictures/Drawing';
 import Emblem from '../../components/pictures/Emblem';
-import Pane from '../../components/pictures/Pane';
 import Copy from '../../components/text/Copy';
 import {library} from '../../data/Library';
 import {useLanguage} from '../../data/Store/hooks';
 import {arrange} from '../../styles/arrange';
-import {GAMES} from './registry';
 
 export default function GameIntro({game, gameId, onChoose}) {
   const {t, locale} = useLanguage();
-  const {emblem, hue} = GAMES[gameId];
   return (
     <Column>
       <Card colour="nave" style={arrange.centredStack}>
-        <Pane emblem={emblem} hue={hue} size={120} />
+        <Drawing name={`pane-${gameId}`} width={120} />
         <Copy centred colour="linen" testID="game.how">
           {t(`games.${gameId}.how`)}
         </Copy>

@@ -4,19 +4,16 @@ import Column from '../../components/layout/Column';
 import Page from '../../components/layout/Page';
 import {useScreen} from '../../components/layout/useScreen';
 import Drawing from '../../components/pictures/Drawing';
-import Emblem from '../../components/pictures/Emblem';
 import Copy from '../../components/text/Copy';
 import {useLanguage} from '../../data/Store/hooks';
 import {GAME_IDS} from '../../logic/games/record';
 import {space} from '../../styles/measures';
-import {GAMES} from './registry';
 
 const RIM = 5;
 
 /** The first game has a banner two tiles wide. */
 function GameTile({gameId, size, isBanner, onPress}) {
   const {t} = useLanguage();
-  const {emblem, hue} = GAMES[gameId];
   const width = isBanner ? 2 * size + space.m : size;
   const height = ((size - 2 * RIM) * 80) / 104;
   const shape = {
@@ -31,17 +28,10 @@ function GameTile({gameId, size, isBanner, onPress}) {
       testID={`games.${gameId}`}>
       <Drawing
         height={height}
-        name={`arch-${isBanner ? 'wide' : hue}`}
+        name={`arch-${isBanner ? 'wide' : gameId}`}
         resizeMode="stretch"
         width={width - 2 * RIM}
       />
-      {!isBanner && (
-        <Emblem
-          name={emblem}
-          size={height * 0.72}
-          style={[styles.emblem, {top: RIM + height * 0.2}]}
-        />
-      )}
       <View style={styles.name}>
         <Copy
           centred
@@ -83,7 +73,6 @@ export default function Games({navigation}) {
 const styles = StyleSheet.create({
   tiles: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
   tile: {alignItems: 'center', padding: 0, paddingTop: RIM},
-  emblem: {position: 'absolute'},
   name: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -2,8 +2,8 @@ import {View} from 'react-native';
 import PillButton from '../../components/buttons/PillButton';
 import Card from '../../components/layout/Card';
 import Column from '../../components/layout/Column';
+import Drawing from '../../components/pictures/Drawing';
 import Medal from '../../components/pictures/Medal';
-import Pane from '../../components/pictures/Pane';
 import Star from '../../components/pictures/Star';
 import SaintRow from '../../components/saints/SaintRow';
 import {useOpenSaint} from '../../components/saints/useOpenSaint';
@@ -11,7 +11,6 @@ import Copy from '../../components/text/Copy';
 import {library} from '../../data/Library';
 import {useLanguage, useSaved, useTally} from '../../data/Store/hooks';
 import {arrange} from '../../styles/arrange';
-import {GAMES} from './registry';
 
 function NewMedals({before}) {
   const {t, locale} = useLanguage();
@@ -61,7 +60,6 @@ export default function Results({
   onChooseAgain,
 }) {
   const {t} = useLanguage();
-  const {emblem, hue} = GAMES[gameId];
   const {correct, total} = play.result;
   return (
     <Column testID="results">
@@ -69,7 +67,7 @@ export default function Results({
         {Keepsake ? (
           <Keepsake round={play.round} />
         ) : (
-          <Pane emblem={emblem} hue={hue} size={120} />
+          <Drawing name={`pane-${gameId}`} width={120} />
         )}
         <Copy centred colour="vellum" role="heading" variant="title">
           {t('games.wellDone')}

@@ -11,7 +11,7 @@ export function useGame(gameId) {
   const {locale} = useLanguage();
   const [stars, medals] = [useSaved('stars'), useSaved('medals')];
   const [play, setPlay] = useState({stage: 'choosing'});
-  const game = GAMES[gameId].load().default;
+  const game = GAMES[gameId]().default;
 
   function start(choice) {
     const round = game.deal({

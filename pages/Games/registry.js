@@ -1,5 +1,5 @@
 /**
- * Each game's tile and its module, whose default export is:
+ * Each game's module, whose default export is:
  * - `choices({t, locale, library})`: `[{id, text, caption, emblem}]` to start
  *   from, or else a `Chooser` component that calls `onChoose(choice)`.
  * - `deal({library, locale, random, choice, previous, stars})`: a plain round,
@@ -9,74 +9,18 @@
  * - `Keepsake`, optional: takes `round` and heads the results.
  */
 export const GAMES = {
-  'colour-a-saint': {
-    emblem: 'palette',
-    hue: 'violet',
-    load: () => require('./ColourASaint'),
-  },
-  'faith-quiz': {
-    emblem: 'quiz',
-    hue: 'ruby',
-    load: () => require('./FaithQuiz'),
-  },
-  'trivia-tournament': {
-    emblem: 'trophy',
-    hue: 'sapphire',
-    load: () => require('./TriviaTournament'),
-  },
-  'guess-the-saint': {
-    emblem: 'guess',
-    hue: 'emerald',
-    load: () => require('./GuessTheSaint'),
-  },
-  'saints-match': {
-    emblem: 'pair',
-    hue: 'teal',
-    load: () => require('./SaintsMatch'),
-  },
-  'word-search': {
-    emblem: 'search',
-    hue: 'amber',
-    load: () => require('./WordSearch'),
-  },
-  'word-scramble': {
-    emblem: 'scramble',
-    hue: 'ruby',
-    load: () => require('./WordScramble'),
-  },
-  'match-game': {
-    emblem: 'cards',
-    hue: 'violet',
-    load: () => require('./MatchGame'),
-  },
-  'picture-puzzle': {
-    emblem: 'puzzle',
-    hue: 'teal',
-    load: () => require('./PicturePuzzle'),
-  },
-  'spot-the-difference': {
-    emblem: 'spot',
-    hue: 'sapphire',
-    load: () => require('./SpotTheDifference'),
-  },
-  'bible-order': {
-    emblem: 'shelf',
-    hue: 'emerald',
-    load: () => require('./BibleOrder'),
-  },
-  'rosary-builder': {
-    emblem: 'rosary',
-    hue: 'violet',
-    load: () => require('./RosaryBuilder'),
-  },
-  'feast-day-match': {
-    emblem: 'feast',
-    hue: 'amber',
-    load: () => require('./FeastDayMatch'),
-  },
-  'finish-the-verse': {
-    emblem: 'scroll',
-    hue: 'ruby',
-    load: () => require('./FinishTheVerse'),
-  },
+  'colour-a-saint': () => require('./ColourASaint'),
+  'faith-quiz': () => require('./FaithQuiz'),
+  'trivia-tournament': () => require('./TriviaTournament'),
+  'guess-the-saint': () => require('./GuessTheSaint'),
+  'saints-match': () => require('./SaintsMatch'),
+  'word-search': () => require('./WordSearch'),
+  'word-scramble': () => require('./WordScramble'),
+  'match-game': () => require('./MatchGame'),
+  'picture-puzzle': () => require('./PicturePuzzle'),
+  'spot-the-difference': () => require('./SpotTheDifference'),
+  'bible-order': () => require('./BibleOrder'),
+  'rosary-builder': () => require('./RosaryBuilder'),
+  'feast-day-match': () => require('./FeastDayMatch'),
+  'finish-the-verse': () => require('./FinishTheVerse'),
 };

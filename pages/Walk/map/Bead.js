@@ -7,6 +7,7 @@ import {useLanguage} from '../../../data/Store/hooks';
 import {arrange} from '../../../styles/arrange';
 import {radius} from '../../../styles/measures';
 import {palette} from '../../../styles/palette';
+import {glassBead} from './glassBead';
 
 /** How much larger the lamp is than the other beads. */
 const LAMP_SCALE = 1.16;
@@ -52,11 +53,10 @@ export default function Bead({
           arrange.centre,
           styles.bead,
           {borderColor: palette[hue]},
-          styles[state],
+          state === 'walked' ? glassBead(hue, size) : styles[state],
           around(isHere ? size * LAMP_SCALE : size),
         ]}
         testID={`walkMap.step.${step.id}`}>
-        {state === 'walked' && <Backdrop name={`bead-${hue}`} />}
         <AfterFirstFrame>
           <Drawing
             name={emblem}

@@ -1,12 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 import {useHasLargeText} from '../../../components/layout/useScreen';
-import Backdrop from '../../../components/pictures/Backdrop';
 import Icon from '../../../components/pictures/Icon';
 import Copy from '../../../components/text/Copy';
 import {useLanguage} from '../../../data/Store/hooks';
 import {arrange} from '../../../styles/arrange';
 import {radius} from '../../../styles/measures';
-import {palette} from '../../../styles/palette';
+import {glassBead} from './glassBead';
+
+const SIZE = 28;
 
 /** A chapter's name, after its number or, once it is walked, a tick. */
 export default function ChapterHeading({chapter, style}) {
@@ -14,8 +15,8 @@ export default function ChapterHeading({chapter, style}) {
   const hasLargeText = useHasLargeText();
   return (
     <View style={[arrange.tightRow, style]}>
-      <View style={[arrange.centre, styles.number]}>
-        <Backdrop name={`bead-${chapter.hue}`} />
+      <View
+        style={[arrange.centre, styles.number, glassBead(chapter.hue, SIZE)]}>
         {chapter.isWalked ? (
           <Icon colour="lead" name="check" size={18} />
         ) : (
@@ -36,10 +37,5 @@ export default function ChapterHeading({chapter, style}) {
 }
 
 const styles = StyleSheet.create({
-  number: {
-    backgroundColor: palette.vellum,
-    borderRadius: radius.round,
-    height: 30,
-    width: 30,
-  },
+  number: {borderRadius: radius.round, height: SIZE, width: SIZE},
 });
