@@ -33,7 +33,7 @@ test('dragging finds words in every direction, and each shows its meaning', asyn
   for (const {cells, meaning} of words) {
     await app.drag(cells[0], cells.at(-1));
     await expect(app.get('search.meaning')).toHaveText(meaning.en);
-    await expect(page.getByRole('checkbox', {checked: true})).toHaveCount(0);
+    await expect(page.getByRole('button', {name: /, chosen$/})).toHaveCount(0);
   }
   await expect(app.get('search.count')).toHaveText('8 of 8');
   await app.get('search.finish').dblclick();
@@ -49,7 +49,11 @@ test('tapping both ends does as well, on a small phone in French', async ({
   for (const {id, cells} of await startHunt(app, 'small')) {
     await app.tap(`search.word.${id}`);
     await expect(app.get(cells[0])).toHaveAccessibleName(/rond doré/);
-    await app.tap(cells.at(-1), cells[0]);
+    await app.tap(cells.at(-1));
+    await expect(app.get(cells.at(-1))).toHaveAccessibleName(
+      /^., ligne \d, colonne \d, lettre choisie$/,
+    );
+    await app.tap(cells[0]);
     await expect(app.get(`search.found.${id}`)).toBeVisible();
   }
   await app.tap('search.finish');

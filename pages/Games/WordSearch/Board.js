@@ -16,7 +16,7 @@ const SMALLEST_GRID = 288;
 
 export default function Board({round, onFinish}) {
   const {t} = useLanguage();
-  const {width, height, columnWidth, isWide, hasLargeText} = useScreen();
+  const {width, height, columnWidth, isWide} = useScreen();
   const hunt = useHunt(round);
   const room = isWide ? Math.min(width, widths.most) * 0.56 : columnWidth;
   const gridWidth = Math.min(
@@ -36,7 +36,7 @@ export default function Board({round, onFinish}) {
         </Column>
       ) : (
         <Column style={styles.tall}>
-          <WordList hunt={hunt} isStrip={height < 700 || hasLargeText} />
+          <WordList hunt={hunt} isStrip={height < 700} />
           {grid}
           <HuntNote hunt={hunt} />
         </Column>

@@ -56,7 +56,7 @@ export default function WordList({hunt, isStrip}) {
       contentContainerStyle={[styles.strip, {paddingHorizontal: gutter}]}
       horizontal
       key={hunt.found.length}
-      showsHorizontalScrollIndicator={false}
+      persistentScrollbar
       style={[styles.slider, {marginHorizontal: -gutter}]}>
       {chips([...hunt.words.filter(word => !word.isFound), ...hunt.found])}
     </ScrollView>
