@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {startTransition, useState} from 'react';
 import {library} from '../../data/Library';
 import {useServices} from '../../data/services';
 import {useActions, useLanguage, useSaved} from '../../data/Store/hooks';
@@ -24,7 +24,10 @@ export function useGame(gameId) {
     });
     const startedAt = clock.now();
     const id = `${startedAt}-${random().toString(36).slice(2, 6)}`;
-    setPlay({stage: 'playing', id, startedAt, choice, round});
+    // As a transition, the board is painted before its gestures are attached.
+    startTransition(() =>
+      setPlay({stage: 'playing', id, startedAt, choice, round}),
+    );
   }
 
   function finish({correct, total}) {

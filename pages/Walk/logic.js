@@ -1,5 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useEffect, useLayoutEffect, useState} from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import {library} from '../../data/Library';
 import {useActions, useSaved} from '../../data/Store/hooks';
 import {unique} from '../../logic/lists';
@@ -42,7 +48,8 @@ export function useWalkStep(firstId) {
       finish();
     }
     if (leaf + 1 < 2 * steps.length) {
-      setLeaf(leaf + 1);
+      // As a transition, an activity is painted before its gestures are attached.
+      startTransition(() => setLeaf(leaf + 1));
     } else {
       navigation.replace('WalkEnd');
     }
