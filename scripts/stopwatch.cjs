@@ -10,13 +10,11 @@ function installStopwatch() {
       element => !element.closest('[aria-hidden="true"]'),
     );
 
-  // A message posted from a frame callback arrives once that frame has been painted.
+  // An urgent task posted from a frame callback is the first to run once that frame is painted.
   const painted = () =>
-    new Promise(resolve =>
-      requestAnimationFrame(() => {
-        const {port1, port2} = new MessageChannel();
-        port1.onmessage = () => resolve(performance.now());
-        port2.postMessage(null);
+    new Promise(requestAnimationFrame).then(() =>
+      window.scheduler.postTask(() => performance.now(), {
+        priority: 'user-blocking',
       }),
     );
 
