@@ -59,11 +59,20 @@ function installStopwatch() {
     return (await done) - start;
   }
 
+  const sinceEntry = time => time - window.entryTime;
+
   window.stopwatch = {
     has: id => Boolean(find(id)),
     started: changed(() => find('today.verse.text') ?? find('first')).then(
-      time => time - window.entryTime,
+      sinceEntry,
     ),
+    /** Today with its deferred parts, and every picture decoded. */
+    completed: changed(() => find('today.tile.saints')?.querySelector('img'))
+      .then(() =>
+        Promise.allSettled([...document.images].map(image => image.decode())),
+      )
+      .then(painted)
+      .then(sinceEntry),
     /** Milliseconds from pressing `id` until `shows` is painted, or else until any change is. */
     time: (id, shows) =>
       new Promise((resolve, reject) => {
