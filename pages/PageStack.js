@@ -13,20 +13,23 @@ import {ROUTES, WELCOME_ROUTES} from './routes';
 
 const Stack = createStackNavigator();
 
-function pageOptions(cardStyleInterpolator, duration) {
+const PAGE = {
+  cardOverlayEnabled: false,
+  cardStyle: arrange.fill,
+  // An edge swipe would compete with page turns and drags.
+  gestureEnabled: false,
+  headerShown: false,
+};
+
+function arriving(cardStyleInterpolator, duration) {
   const timing = {animation: 'timing', config: {duration}};
-  return {
-    cardStyle: arrange.fill,
-    cardStyleInterpolator,
-    // An edge swipe would compete with page turns and drags.
-    gestureEnabled: false,
-    headerShown: false,
-    transitionSpec: {open: timing, close: timing},
-  };
+  return {cardStyleInterpolator, transitionSpec: {open: timing, close: timing}};
 }
 
-const SLIDING = pageOptions(CardStyleInterpolators.forHorizontalIOS, 260);
-const FADING = pageOptions(CardStyleInterpolators.forFadeFromCenter, 150);
+const SLIDING = arriving(CardStyleInterpolators.forHorizontalIOS, 260);
+const FADING = arriving(CardStyleInterpolators.forFadeFromCenter, 150);
+/** The first page never arrives, and setting its motion up would slow the start. */
+const IN_PLACE = {animation: 'none'};
 const NO_TITLE = {enabled: false};
 
 /** A tap never waits for the pages beneath the open one. */
@@ -42,17 +45,22 @@ const framed = ({children}) => <PageFrame>{children}</PageFrame>;
 
 export default function PageStack() {
   const routes = useSaved('settings').welcomed ? ROUTES : WELCOME_ROUTES;
-  const options = useStillness() ? FADING : SLIDING;
+  const arrival = useStillness() ? FADING : SLIDING;
   return useMemo(
     () => (
       <NavigationContainer documentTitle={NO_TITLE}>
-        <Stack.Navigator screenLayout={framed} screenOptions={options}>
-          {Object.entries(routes).map(([name, load]) => (
-            <Stack.Screen getComponent={load} key={name} name={name} />
+        <Stack.Navigator screenLayout={framed} screenOptions={PAGE}>
+          {Object.entries(routes).map(([name, load], index) => (
+            <Stack.Screen
+              getComponent={load}
+              key={name}
+              name={name}
+              options={index ? arrival : IN_PLACE}
+            />
           ))}
         </Stack.Navigator>
       </NavigationContainer>
     ),
-    [routes, options],
+    [routes, arrival],
   );
 }
