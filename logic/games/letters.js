@@ -3,6 +3,7 @@ import {foldText} from '../search';
 import {RUDE_WORDS} from './rudeWords';
 
 const RUDE = new Set(RUDE_WORDS);
+const SINGLE_WORD = /^[\p{L}\p{M}]+$/u;
 const HOST_EMBLEMS = ['host', 'paten'];
 
 /** Capitals without accents or ligatures. Ñ is a letter of its own. */
@@ -12,7 +13,10 @@ export const toLetters = text =>
 /** The single words of `shortest` to `longest` letters that may be an answer. */
 export const playableWords = (words, locale, {shortest, longest}) =>
   words
-
+    .filter(
+      ({term}) =>
+        term[locale].length <= longest && SINGLE_WORD.test(term[locale]),
+    )
     .map(({id, emblem, term, clue, meaning}) => ({
       id,
       emblem,
@@ -22,10 +26,9 @@ export const playableWords = (words, locale, {shortest, longest}) =>
       meaning: meaning[locale],
     }))
     .filter(
-      ({term, letters, emblem}) =>
+      ({letters, emblem}) =>
         letters.length >= shortest &&
         letters.length <= longest &&
-        /^[\p{L}\p{M}]+$/u.test(term) &&
         !RUDE.has(letters) &&
         !HOST_EMBLEMS.includes(emblem),
     );
