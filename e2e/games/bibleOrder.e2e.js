@@ -62,3 +62,10 @@ test('a long section scrolls under a book held at its edge', async ({
   await page.mouse.up();
   await expect(board.count).toHaveText('1 of 18');
 });
+
+test('a shelved book stands upright', async ({app, board}) => {
+  await board.open('bible-order', 'prophets');
+  await app.tap('card.ISA', 'place.ISA');
+  const title = await app.get('place.ISA').getByText('Isaiah').boundingBox();
+  expect(title.height).toBeGreaterThan(title.width);
+});

@@ -15,9 +15,11 @@ export default function ShelfSlot({place, number, card, showsName, shape}) {
   return (
     <View style={[arrange.centre, isUpright && {height: length}]}>
       {card ? (
-        <Settle scale={1.15} style={spine}>
-          <Book book={card} emblemStyle={level} length={length} />
-        </Settle>
+        <View style={spine}>
+          <Settle scale={1.15} style={styles.book}>
+            <Book book={card} emblemStyle={level} length={length} />
+          </Settle>
+        </View>
       ) : (
         <View style={[spine, styles.gap]}>
           <Copy
@@ -41,6 +43,7 @@ export default function ShelfSlot({place, number, card, showsName, shape}) {
 const styles = StyleSheet.create({
   stood: {position: 'absolute', transform: [{rotate: '90deg'}]},
   level: {transform: [{rotate: '-90deg'}]},
+  book: {flexGrow: 1},
   gap: {
     alignItems: 'center',
     backgroundColor: palette.nave,
