@@ -58,3 +58,17 @@ test('the word archive holds a week on the first day', async ({app}) => {
   await app.tap('archive.2027-09-28');
   await expect(app.get('word.term')).toHaveText(term);
 });
+
+test('a month’s last pane lights its star, and Today catches up', async ({
+  app,
+}) => {
+  const fullMonths = async () =>
+    (await app.get('rose.fullMonths').getAttribute('d')).match(/M/g).length;
+  await app.open({scenario: 'ten-years'});
+  await app.tap('today.rose');
+  expect(await fullMonths()).toBe(11);
+  await app.tap('rose.saint', 'saint.met');
+  expect(await fullMonths()).toBe(12);
+  await app.tap('header.back', 'header.back');
+  await expect(app.get('today.stars')).toHaveText('381/381');
+});

@@ -60,3 +60,29 @@ test('two taps swap two pieces, even when the finger wobbles', async ({
   await app.tap('windows.next');
   await expect(app.get('results.summary')).toContainText('all 9 pieces');
 });
+
+test('a piece follows the finger, stays held if dropped outside, and stays put once set', async ({
+  app,
+  board,
+  page,
+}) => {
+  await board.open('picture-puzzle', 'small');
+  await expect(app.get('windows.count')).toHaveText('0 of 9');
+  const [piece, other] = await nextSwap(app);
+  const {x, y} = await app.centreOf(piece);
+  const liftedY = async () => (await app.centreOf('puzzle.lifted')).y;
+
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x, 100, {steps: 8});
+  await expect.poll(liftedY).toBeCloseTo(100, -1);
+  await page.mouse.up();
+  await expect.poll(liftedY).toBeCloseTo(y, -1);
+  await app.tap(other);
+  await expect(app.get('puzzle.set.0')).toBeVisible();
+
+  const loose = await loosePieces(app);
+  await app.drag('puzzle.set.0', loose.at(-1));
+  await expect(app.get('puzzle.lifted')).toHaveCount(0);
+  expect(await loosePieces(app)).toEqual(loose);
+});
