@@ -60,6 +60,8 @@ module.exports = {
   ignorePatterns: ['build', '!.*.js'],
   settings: {'import/ignore': ['node_modules', '\\.json$']},
   rules: {
+    // Text outside a Text is an error on phones, which the built preview hides.
+    'react-native/no-raw-text': ['error', {skip: ['Copy']}],
     'import/named': 'error',
     'import/default': 'error',
     'import/no-cycle': ['error', {ignoreExternal: true}],
