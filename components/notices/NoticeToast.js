@@ -9,6 +9,7 @@ import {arrange} from '../../styles/arrange';
 import {shadow, space} from '../../styles/measures';
 import {palette} from '../../styles/palette';
 import Card from '../layout/Card';
+import {useHasLargeText} from '../layout/useScreen';
 import Icon from '../pictures/Icon';
 import Medal from '../pictures/Medal';
 import Copy from '../text/Copy';
@@ -32,18 +33,22 @@ function wordsFor({kind, ids}, {t, locale}) {
 
 function NoticeCard({kind, ids, words, canRetry}) {
   const {retrySave} = useActions();
+  const hasLargeText = useHasLargeText();
+  const picture = ids ? (
+    <Medal isEarned medal={library.get('medals', ids[0])} size={48} />
+  ) : (
+    <Icon name={ICONS[kind]} size={28} />
+  );
   return (
     <Card
       colour="vellum"
       onPress={canRetry ? retrySave : undefined}
       style={[arrange.row, styles.toast]}
       testID={`notice.${kind}`}>
-      {ids ? (
-        <Medal isEarned medal={library.get('medals', ids[0])} size={48} />
-      ) : (
-        <Icon name={ICONS[kind]} size={28} />
-      )}
-      <Copy style={arrange.shrink} variant="smallLabel">
+      {!hasLargeText && picture}
+      <Copy
+        style={arrange.shrink}
+        variant={hasLargeText ? 'tag' : 'smallLabel'}>
         {words}
       </Copy>
     </Card>

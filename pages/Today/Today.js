@@ -12,6 +12,7 @@ import {useLanguage, useToday} from '../../data/Store/hooks';
 import {arrange} from '../../styles/arrange';
 import {space, widths} from '../../styles/measures';
 import SaintOfTheDay from './SaintOfTheDay';
+import Season from './Season';
 import TodayHeader from './TodayHeader';
 import WordCard from './WordCard';
 
@@ -23,7 +24,7 @@ const WalkCard = onFirstUse(() => require('../Walk/WalkCard'));
 
 export default function Today({navigation}) {
   const {t} = useLanguage();
-  const {isWide} = useScreen();
+  const {isWide, hasLargeText} = useScreen();
   const verse = library.verseOn(useToday());
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
   const popup = isChoosingLanguage && (
@@ -36,6 +37,7 @@ export default function Today({navigation}) {
     <Page popup={popup} testID="today">
       <TodayHeader onLanguage={() => setIsChoosingLanguage(true)} />
       <Column style={isWide && styles.wide}>
+        {hasLargeText && <Season />}
         <View style={isWide ? styles.spread : arrange.stack}>
           <View style={[arrange.stack, isWide && arrange.fill]}>
             <SaintOfTheDay />

@@ -1,30 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import RoundButton from '../../components/buttons/RoundButton';
 import HeaderBand from '../../components/layout/HeaderBand';
 import {useScreen} from '../../components/layout/useScreen';
 import Drawing from '../../components/pictures/Drawing';
 import Copy from '../../components/text/Copy';
 import {useLanguage, useToday} from '../../data/Store/hooks';
-import {churchDayOf} from '../../logic/churchYear';
 import {capitalise} from '../../logic/localization';
 import {arrange} from '../../styles/arrange';
-import {palette} from '../../styles/palette';
-
-const VESTMENTS = {
-  green: palette.emerald,
-  violet: palette.violet,
-  white: palette.vellum,
-  red: palette.ruby,
-};
+import Season from './Season';
 
 export default function TodayHeader({onLanguage}) {
   const {t, formatDate} = useLanguage();
   const navigation = useNavigation();
   const {width, hasLargeText} = useScreen();
   const today = useToday();
-  const season = useMemo(() => churchDayOf(today), [today]);
   return (
     <HeaderBand>
       {width >= 370 && !hasLargeText && <Drawing name="mark" width={52} />}
@@ -37,17 +27,7 @@ export default function TodayHeader({onLanguage}) {
         <Copy testID="today.date" variant="tag">
           {capitalise(formatDate(today, 'weekday'))}
         </Copy>
-        <View style={styles.season}>
-          <View
-            style={[
-              styles.vestment,
-              {backgroundColor: VESTMENTS[season.colour]},
-            ]}
-          />
-          <Copy style={arrange.shrink} testID="today.season" variant="caption">
-            {t(`churchYear.${season.id}`)}
-          </Copy>
-        </View>
+        {!hasLargeText && <Season />}
       </View>
       <RoundButton
         icon="language"
@@ -64,14 +44,3 @@ export default function TodayHeader({onLanguage}) {
     </HeaderBand>
   );
 }
-
-const styles = StyleSheet.create({
-  season: {alignItems: 'center', flexDirection: 'row', gap: 6},
-  vestment: {
-    borderColor: palette.lead,
-    borderRadius: 6,
-    borderWidth: 1,
-    height: 12,
-    width: 12,
-  },
-});

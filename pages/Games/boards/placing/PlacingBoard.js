@@ -34,7 +34,9 @@ export default function PlacingBoard({
   const waiting = placing.hand(size).filter(card => !placing.isPlaced(card));
   // With only one card to choose, a tap on its place is enough.
   const offered = waiting.length === 1 ? waiting[0] : placing.missed;
-  const upcoming = isOrdered ? placing.upcoming : undefined;
+  // A large prompt scrolls with the places, so they wait until it has been acted on.
+  const isReading = hasLargeText && !placing.places.some(placing.cardAt);
+  const upcoming = isOrdered && !isReading ? placing.upcoming : undefined;
   const note = <PlacingNote placing={placing} {...words} />;
   return (
     <DragArea
