@@ -29,7 +29,7 @@ const GAMES = {
 
 const games = Object.entries(GAMES).flatMap(([id, [hue, name]]) => [
   [`arch-${id}`, tile(104, 80, HUES[hue], ARCH, placed(emblem(name), 52, 45, 58))],
-  [`pane-${id}`, tile(104, 104, HUES[hue], PANE, placed(emblem(name), 52, 56, 60))],
+  [`pane-${id}`, {...tile(104, 104, HUES[hue], PANE, placed(emblem(name), 52, 56, 60)), pixels: 560}],
 ]);
 
 const saint = emblem('saint');

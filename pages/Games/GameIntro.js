@@ -1,6 +1,7 @@
 import RowCard from '../../components/buttons/RowCard';
 import Card from '../../components/layout/Card';
 import Column from '../../components/layout/Column';
+import {useScreen} from '../../components/layout/useScreen';
 import Drawing from '../../components/pictures/Drawing';
 import Emblem from '../../components/pictures/Emblem';
 import Copy from '../../components/text/Copy';
@@ -10,10 +11,15 @@ import {arrange} from '../../styles/arrange';
 
 export default function GameIntro({game, gameId, onChoose}) {
   const {t, locale} = useLanguage();
+  const {columnWidth, height} = useScreen();
+  const isRoomy = columnWidth > 560 && height >= 700;
   return (
     <Column>
       <Card colour="nave" style={arrange.centredStack}>
-        <Drawing name={`pane-${gameId}`} width={120} />
+        <Drawing
+          name={`pane-${gameId}`}
+          width={isRoomy ? height * 0.27 : 120}
+        />
         <Copy centred colour="linen" testID="game.how">
           {t(`games.${gameId}.how`)}
         </Copy>
@@ -22,11 +28,11 @@ export default function GameIntro({game, gameId, onChoose}) {
         <RowCard
           key={choice.id}
           onPress={() => onChoose(choice.id)}
-          picture={<Emblem name={choice.emblem} size={48} />}
+          picture={<Emblem name={choice.emblem} size={isRoomy ? 72 : 48} />}
           testID={`game.choice.${choice.id}`}>
-          <Copy variant="name">{choice.text}</Copy>
+          <Copy variant={isRoomy ? 'title' : 'name'}>{choice.text}</Copy>
           {choice.caption && (
-            <Copy colour="slate" variant="caption">
+            <Copy colour="slate" variant={isRoomy ? 'body' : 'caption'}>
               {choice.caption}
             </Copy>
           )}

@@ -4,6 +4,7 @@ import Chips from '../../components/buttons/Chips';
 import RoundButton from '../../components/buttons/RoundButton';
 import Card from '../../components/layout/Card';
 import Page from '../../components/layout/Page';
+import {useScreen} from '../../components/layout/useScreen';
 import Rosette from '../../components/saints/Rosette';
 import Copy from '../../components/text/Copy';
 import {library} from '../../data/Library';
@@ -16,6 +17,8 @@ import SaintList from './SaintList';
 
 function ViewBar({view, navigation}) {
   const {t} = useLanguage();
+  const {width, hasLargeText} = useScreen();
+  const isTight = width < 360 && !hasLargeText;
   const [count, total] = [useTally('stars'), library.ids.saints.length];
   return (
     <View style={arrange.wrappingRow}>
@@ -32,8 +35,8 @@ function ViewBar({view, navigation}) {
       <Card
         label={`${t('rose.title')}. ${t('saints.starsOf', {count, total})}`}
         onPress={() => navigation.navigate('RoseWindow', {}, {pop: true})}
-        style={[arrange.tightRow, styles.counter]}>
-        <Rosette size={34} />
+        style={[isTight ? arrange.centre : arrange.tightRow, styles.counter]}>
+        <Rosette size={isTight ? 22 : 34} />
         <Copy
           colour="pine"
           testID="saints.counter"
