@@ -72,6 +72,7 @@ function play(app, page) {
         `games.${gameId}`,
         `game.choice.${choice}`,
       );
+      await expect(app.get('game.how')).toBeHidden();
     },
     /** Solves a puzzle with each of `moves`, which leads to the results. */
     async finish(...moves) {
