@@ -7,7 +7,7 @@ import {useLanguage} from '../../../data/Store/hooks';
 import {arrange} from '../../../styles/arrange';
 import {radius} from '../../../styles/measures';
 import {palette} from '../../../styles/palette';
-import {glassBead} from './glassBead';
+import {glassBeads} from './glassBeads';
 
 /** How much larger the lamp is than the other beads. */
 const LAMP_SCALE = 1.16;
@@ -52,8 +52,8 @@ export default function Bead({
         style={[
           arrange.centre,
           styles.bead,
-          {borderColor: palette[hue]},
-          state === 'walked' ? glassBead(hue, size) : styles[state],
+          state === 'ahead' && {borderColor: palette[hue]},
+          state === 'walked' ? glassBeads[hue] : styles[state],
           around(isHere ? size * LAMP_SCALE : size),
         ]}
         testID={`walkMap.step.${step.id}`}>

@@ -5,9 +5,7 @@ import Copy from '../../../components/text/Copy';
 import {useLanguage} from '../../../data/Store/hooks';
 import {arrange} from '../../../styles/arrange';
 import {radius} from '../../../styles/measures';
-import {glassBead} from './glassBead';
-
-const SIZE = 28;
+import {glassBeads} from './glassBeads';
 
 /** A chapter's name, after its number or, once it is walked, a tick. */
 export default function ChapterHeading({chapter, style}) {
@@ -15,8 +13,7 @@ export default function ChapterHeading({chapter, style}) {
   const hasLargeText = useHasLargeText();
   return (
     <View style={[arrange.tightRow, style]}>
-      <View
-        style={[arrange.centre, styles.number, glassBead(chapter.hue, SIZE)]}>
+      <View style={[arrange.centre, styles.number, glassBeads[chapter.hue]]}>
         {chapter.isWalked ? (
           <Icon colour="lead" name="check" size={18} />
         ) : (
@@ -37,5 +34,5 @@ export default function ChapterHeading({chapter, style}) {
 }
 
 const styles = StyleSheet.create({
-  number: {borderRadius: radius.round, height: SIZE, width: SIZE},
+  number: {borderRadius: radius.round, height: 28, width: 28},
 });
