@@ -72,3 +72,18 @@ test('a month’s last pane lights its star, and Today catches up', async ({
   await app.tap('header.back', 'header.back');
   await expect(app.get('today.stars')).toHaveText('381/381');
 });
+
+test('a saint’s calendar button turns an open list to that saint’s month', async ({
+  app,
+}) => {
+  await app.open();
+  await app.tap(
+    'today.tile.saints',
+    'saints.view.list',
+    'saints.row.genevieve',
+    'header.back',
+  );
+  await expect(app.get('saints.search')).toBeVisible();
+  await app.tap('saints.row.genevieve', 'saint.calendar');
+  await expect(app.get('calendar.month.name')).toHaveText('January');
+});

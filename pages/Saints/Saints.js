@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Chips from '../../components/buttons/Chips';
 import RoundButton from '../../components/buttons/RoundButton';
@@ -8,14 +7,14 @@ import {useScreen} from '../../components/layout/useScreen';
 import Rosette from '../../components/saints/Rosette';
 import Copy from '../../components/text/Copy';
 import {library} from '../../data/Library';
-import {useLanguage, useTally, useToday} from '../../data/Store/hooks';
-import {feastOn} from '../../logic/feastDays';
+import {useLanguage, useTally} from '../../data/Store/hooks';
 import {arrange} from '../../styles/arrange';
 import {space, target} from '../../styles/measures';
 import Calendar from './Calendar';
+import {useSaintsView} from './logic';
 import SaintList from './SaintList';
 
-function ViewBar({view, navigation}) {
+function ViewBar({view, onChoose, navigation}) {
   const {t} = useLanguage();
   const {width, hasLargeText} = useScreen();
   const isTight = width < 360 && !hasLargeText;
@@ -28,7 +27,7 @@ function ViewBar({view, navigation}) {
           text: t(`saints.${id}`),
         }))}
         chosen={view}
-        onChoose={id => navigation.setParams({view: id, isSearching: false})}
+        onChoose={onChoose}
         style={styles.views}
         testID="saints.view"
       />
@@ -48,14 +47,19 @@ function ViewBar({view, navigation}) {
 
 export default function Saints({route, navigation}) {
   const {t} = useLanguage();
-  const [openedOn] = useState(feastOn(useToday()));
-  const {view = 'calendar', feast = openedOn, isSearching} = route.params ?? {};
-  const bar = <ViewBar navigation={navigation} view={view} />;
+  const [{view, feast, isSearching}, show] = useSaintsView(route.params);
+  const bar = (
+    <ViewBar
+      navigation={navigation}
+      onChoose={id => show({view: id, isSearching: false})}
+      view={view}
+    />
+  );
   const search = (
     <RoundButton
       icon="search"
       label={t('saints.search')}
-      onPress={() => navigation.setParams({view: 'list', isSearching: true})}
+      onPress={() => show({view: 'list', isSearching: true})}
       testID="saints.find"
     />
   );
@@ -68,7 +72,7 @@ export default function Saints({route, navigation}) {
         <Calendar
           bar={bar}
           feast={feast}
-          onChoose={other => navigation.setParams({feast: other})}
+          onChoose={other => show({feast: other})}
         />
       ) : (
         <SaintList bar={bar} isSearching={isSearching} />

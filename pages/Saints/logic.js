@@ -1,9 +1,28 @@
 import {useDeferredValue, useMemo, useState} from 'react';
 import {library} from '../../data/Library';
-import {useLanguage, useSaved} from '../../data/Store/hooks';
+import {useLanguage, useSaved, useToday} from '../../data/Store/hooks';
+import {feastOn} from '../../logic/feastDays';
 import {foldText, matchesTerms, searchTerms} from '../../logic/search';
 
 export const FILTERS = ['all', 'starred', 'unstarred'];
+
+/**
+ * What the page shows. It is kept out of the route, whose every change renders
+ * the navigator; a link to the page starts it afresh from the link's `params`.
+ */
+export function useSaintsView(params) {
+  const today = useToday();
+  const afresh = {
+    params,
+    view: 'calendar',
+    feast: params?.feast ?? feastOn(today),
+  };
+  const [shown, setShown] = useState(afresh);
+  if (shown.params !== params) {
+    setShown(afresh);
+  }
+  return [shown, change => setShown(before => ({...before, ...change}))];
+}
 
 export function useSaintSearch() {
   const {locale} = useLanguage();
