@@ -34,7 +34,11 @@ function roomFor(word, letters, side, directions, random) {
     [null, letter].includes(letters[stepFrom(start, direction, steps, side)]);
   const spelling = [...word];
   for (const direction of directions) {
-    const start = starts.find(cell => spelling.every(fits(cell, direction)));
+    const start = starts.find(
+      cell =>
+        stepFrom(cell, direction, word.length - 1, side) !== undefined &&
+        spelling.every(fits(cell, direction)),
+    );
     if (start !== undefined) {
       return runFrom(start, direction, word.length, side);
     }
