@@ -31,14 +31,19 @@ export function useSaintSearch() {
   const [filter, setFilter] = useState('all');
   const query = useDeferredValue(typed);
 
+  const hasQuery = query !== '';
+  const names = useMemo(
+    () =>
+      hasQuery && library.all('saints').map(({name}) => foldText(name[locale])),
+    [hasQuery, locale],
+  );
   const saints = useMemo(() => {
     const terms = searchTerms(query);
+    const isSought = (_, i) => !names || matchesTerms(names[i], terms);
     const isWanted = ({id}) =>
       filter === 'all' || id in stars === (filter === 'starred');
-    const isSought = ({name}) =>
-      !query || matchesTerms(foldText(name[locale]), terms);
-    return library.all('saints').filter(isWanted).filter(isSought);
-  }, [locale, query, filter, stars]);
+    return library.all('saints').filter(isSought).filter(isWanted);
+  }, [names, query, filter, stars]);
 
   return {
     typed,
