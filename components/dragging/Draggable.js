@@ -12,13 +12,7 @@ import {useDrag} from './useDrag';
  * A card to drag or tap. `frameStyle` places it among its neighbours and
  * `style` dresses it. Put it after its DropSpots, so that it travels over them.
  */
-export default function Draggable({
-  id,
-  frameStyle,
-  style,
-
-  ...rest
-}) {
+export default function Draggable({id, frameStyle, style, ...rest}) {
   const {heldId, hold, lift, carry, release} = useContext(DragContext);
   const {pan, offset} = useDrag({
     inWindow: true,

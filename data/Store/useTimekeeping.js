@@ -31,7 +31,6 @@ export function useTimekeeping({saved, today, activeSince}, send) {
     }
   }, [clock, send, tickAt, activeSince]);
 
-  // A timer ends the PIN lock, so a clock set back cannot lengthen it.
   // A day's medals are looked up once its first page is drawn.
   const shownDay = useDeferredValue(today, null);
   useEffect(() => {
@@ -40,6 +39,7 @@ export function useTimekeeping({saved, today, activeSince}, send) {
     }
   }, [send, shownDay]);
 
+  // A timer ends the PIN lock, so a clock set back cannot lengthen it.
   const {lockout} = saved;
   useEffect(() => {
     if (lockout.lockedAt !== null) {
