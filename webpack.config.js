@@ -48,7 +48,7 @@ module.exports = (env, {mode}) => ({
   plugins: [
     new HtmlWebpackPlugin({
       template: 'dev/index.html',
-      hasFonts: !env.entry?.includes('blank'),
+      hasFonts: !env.withoutFonts,
     }),
     new DefinePlugin({__DEV__: mode === 'development'}),
   ],

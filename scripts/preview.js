@@ -7,11 +7,12 @@ import path from 'node:path';
 
 export const SCREENS = JSON.parse(await readFile('dev/screens.json'));
 
-export function buildPreview(entry, output) {
+export function buildPreview(entry, output, flags = []) {
   const settings = [
     '--mode=production',
     `--env=entry=${entry}`,
     `--env=output=${output}`,
+    ...flags.map(flag => `--env=${flag}`),
   ];
   execFileSync(
     process.execPath,
