@@ -22,13 +22,17 @@ module.exports = (env, {mode}) => ({
         options: {
           configFile: false,
           cacheDirectory: true,
+          // Babel would otherwise assume development, and add debugging code.
+          envName: mode,
           presets: [
             [
               'module:@react-native/babel-preset',
               {disableImportExportTransform: true},
             ],
           ],
-          plugins: ['react-native-worklets/plugin'],
+          plugins: [
+            ['react-native-worklets/plugin', {omitNativeOnlyData: true}],
+          ],
         },
       },
       // As on phones, the parts of lodash that i18n-js never calls are never loaded.
