@@ -4,7 +4,6 @@ import {isWobble, nearestBox, visibleParts} from '../../logic/dropping';
 import {arrange} from '../../styles/arrange';
 import {DragContext} from './context';
 import {boxOf} from './measure';
-import {useDragEcho} from './useDragEcho';
 
 const LOOK_EVERY_MS = 80;
 
@@ -37,7 +36,6 @@ export default function DragArea({
   const finger = useRef();
   const scroller = useRef();
   const heldId = chosenId ?? offeredId;
-  const echo = useDragEcho();
 
   useEffect(() => {
     if (isDragging) {
@@ -74,7 +72,6 @@ export default function DragArea({
   }
 
   async function release(thingId, from, to) {
-    echo.start();
     setIsDragging(false);
     if (to && isWobble(from, to)) {
       hold(thingId);
@@ -90,7 +87,7 @@ export default function DragArea({
     spots,
     finger,
     scroller,
-    hold: thingId => !echo.isHeard() && hold(thingId),
+    hold,
     lift,
     carry,
     release,

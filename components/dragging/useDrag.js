@@ -1,6 +1,7 @@
 import {usePanGesture} from 'react-native-gesture-handler';
 import {useSharedValue, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
+import {noteDragEnd} from '../buttons/taps';
 
 export const HOME = {x: 0, y: 0};
 
@@ -45,6 +46,7 @@ export function useDrag({
     onDeactivate: event => {
       'worklet';
       offset.set(withTiming(HOME, {duration: 200}));
+      scheduleOnRN(noteDragEnd);
       scheduleOnRN(
         onRelease,
         grip.get(),

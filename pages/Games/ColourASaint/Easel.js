@@ -1,4 +1,3 @@
-import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   GestureDetector,
@@ -23,8 +22,7 @@ const WAYS = [
 /** Holds the page in the dark of the nave. Enlarged, it moves by dragging or by its arrows. */
 export default function Easel({page, painting: {fills, fill, progress}, lens}) {
   const {t} = useLanguage();
-  const {echo, width} = lens;
-  const tap = useCallback(id => !echo.isHeard() && fill(id), [echo, fill]);
+  const {width} = lens;
   return (
     <GestureHandlerRootView
       style={[arrange.centre, styles.easel, progress.isComplete && styles.lit]}>
@@ -42,7 +40,7 @@ export default function Easel({page, painting: {fills, fill, progress}, lens}) {
               <Canvas
                 fills={fills}
                 marked={progress.lastFew}
-                onFill={tap}
+                onFill={fill}
                 page={page}
                 width={width}
                 zoom={lens.zoom}

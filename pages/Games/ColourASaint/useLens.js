@@ -11,7 +11,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {useDragEcho} from '../../../components/dragging/useDragEcho';
+import {noteDragEnd} from '../../../components/buttons/taps';
 import {PICTURE_RATIO} from '../../../components/pictures/Picture';
 import {space} from '../../../styles/measures';
 
@@ -29,7 +29,6 @@ export function useLens() {
   const [isZoomed, setIsZoomed] = useState(false);
   const [place, setPlace] = useState(CENTRE);
   const shift = useSharedValue(CENTRE);
-  const echo = useDragEcho();
 
   const zoom = isZoomed ? ZOOM : 1;
   const width =
@@ -56,7 +55,7 @@ export function useLens() {
     });
 
   function endPan(at) {
-    echo.start();
+    noteDragEnd();
     setPlace(at);
   }
 
@@ -97,7 +96,6 @@ export function useLens() {
     width,
     zoom,
     isZoomed,
-    echo,
     measure: ({nativeEvent}) => setRoom(nativeEvent.layout),
     toggle: () => look(!isZoomed),
     gesture: useSimultaneousGestures(pan, pinch),

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useDrag} from '../../../components/dragging/useDrag';
-import {useDragEcho} from '../../../components/dragging/useDragEcho';
 import {isWobble, nearestBox} from '../../../logic/dropping';
 
 /** Swaps two `loose` pieces by a drag or by a tap on each. One gesture serves the whole board. */
@@ -8,7 +7,6 @@ export function useCarrying({cut, loose, onSwap}) {
   const [chosen, setChosen] = useState();
   const [carried, setCarried] = useState();
   const [over, setOver] = useState();
-  const echo = useDragEcho();
 
   const pieceUnder = point =>
     loose.find(({cell}) => cell === cut.cellAt(point))?.piece;
@@ -40,7 +38,6 @@ export function useCarrying({cut, loose, onSwap}) {
 
   function release(from, to) {
     const piece = pieceUnder(from);
-    echo.start();
     setCarried(undefined);
     setOver(undefined);
     if (!to || piece === undefined) {
@@ -61,6 +58,6 @@ export function useCarrying({cut, loose, onSwap}) {
     }),
     held: carried ?? chosen,
     over,
-    tap: piece => !echo.isHeard() && choose(piece),
+    tap: choose,
   };
 }

@@ -17,11 +17,10 @@ export default function LetterGrid({round, hunt, width}) {
   const {side} = round;
   const cellSize = Math.floor((width - 2 * FRAME) / side);
   const grid = {side, cellSize};
-  const {pan, stroke, tap} = useStroke({
+  const {pan, stroke} = useStroke({
     ...grid,
     enabled: !hunt.isComplete,
     onStroke: hunt.stroke,
-    onTap: hunt.tap,
   });
   const chosen = stroke ?? hunt.run;
   return (
@@ -47,7 +46,6 @@ export default function LetterGrid({round, hunt, width}) {
             cellSize={cellSize}
             chosen={chosen}
             hunt={hunt}
-            onTap={tap}
             round={round}
           />
         </View>

@@ -1,6 +1,6 @@
 import {memo, useMemo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
-import {takeTap} from '../../../components/buttons/Tappable';
+import {takeTap} from '../../../components/buttons/taps';
 import {useLanguage} from '../../../data/Store/hooks';
 import {range} from '../../../logic/lists';
 import {radius} from '../../../styles/measures';
@@ -40,7 +40,6 @@ export default function Letters({
   hunt,
   chosen,
   cellSize,
-  onTap,
 }) {
   const {t} = useLanguage();
   const [rows, columns] = useMemo(
@@ -69,7 +68,7 @@ export default function Letters({
             cell={cell}
             key={x}
             letter={letters[cell]}
-            onTap={hunt.isComplete ? undefined : onTap}
+            onTap={hunt.isComplete ? undefined : hunt.tap}
             place={`${row}, ${column}`}
             size={size}
             state={stateOf(cell)}

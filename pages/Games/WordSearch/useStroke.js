@@ -1,16 +1,10 @@
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {useDrag} from '../../../components/dragging/useDrag';
-import {useDragEcho} from '../../../components/dragging/useDragEcho';
 import {runAlong} from '../../../logic/games/letterGrid';
 
 /** Follows a finger across the grid. `stroke` is the run beneath it, which goes to `onStroke` as it lifts. */
-export function useStroke({side, cellSize, enabled, onStroke, onTap}) {
+export function useStroke({side, cellSize, enabled, onStroke}) {
   const [stroke, setStroke] = useState(null);
-  const echo = useDragEcho();
-  const tap = useCallback(
-    cell => !echo.isHeard() && onTap(cell),
-    [echo, onTap],
-  );
   const inCells = ({x, y}) => ({x: x / cellSize, y: y / cellSize});
   const runOf = (from, to) => runAlong(inCells(from), inCells(to), side);
 
@@ -21,7 +15,6 @@ export function useStroke({side, cellSize, enabled, onStroke, onTap}) {
   }
 
   function lift(from, to) {
-    echo.start();
     setStroke(null);
     if (to) {
       onStroke(runOf(from, to));
@@ -29,5 +22,5 @@ export function useStroke({side, cellSize, enabled, onStroke, onTap}) {
   }
 
   const {pan} = useDrag({enabled, onMove: follow, onRelease: lift});
-  return {pan, stroke, tap};
+  return {pan, stroke};
 }
