@@ -44,28 +44,39 @@ export function runAlong(from, to, side) {
   return runFrom(y * side + x, direction, Math.round(steps) + 1, side);
 }
 
+/** Each letter leads to those that can follow it, and a word's last letter `isEnd`. */
+function treeOf(words) {
+  const root = {};
+  for (const word of words) {
+    const last = [...word].reduce(
+      (node, letter) => (node[letter] ??= {}),
+      root,
+    );
+    last.isEnd = true;
+  }
+  return root;
+}
+
 /** Makes a search that lists every run of a grid, in any direction, spelling one of `words`. */
 export function searchFor(words) {
-  const whole = new Set(words);
-  const openings = new Set(
-    words.flatMap(word =>
-      range(word.length).map(end => word.slice(0, end + 1)),
-    ),
-  );
+  const tree = treeOf(words);
   return (letters, side) => {
     const runs = [];
-    letters.forEach((first, start) =>
-      DIRECTIONS.forEach(direction => {
-        let text = first;
-        while (openings.has(text)) {
-          if (whole.has(text)) {
-            runs.push(runFrom(start, direction, text.length, side));
-          }
-          const next = stepFrom(start, direction, text.length, side);
-          text = next === undefined ? '' : text + letters[next];
+    function follow(start, direction) {
+      let node = tree[letters[start]];
+      for (let length = 1; node; length++) {
+        if (node.isEnd) {
+          runs.push(runFrom(start, direction, length, side));
         }
-      }),
-    );
+        const next = stepFrom(start, direction, length, side);
+        node = next !== undefined && node[letters[next]];
+      }
+    }
+    letters.forEach((first, start) => {
+      if (tree[first]) {
+        DIRECTIONS.forEach(direction => follow(start, direction));
+      }
+    });
     return runs;
   };
 }
