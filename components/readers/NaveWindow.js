@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../styles/measures';
+import AfterFirstFrame from '../layout/AfterFirstFrame';
 import {useScreen} from '../layout/useScreen';
 import Drawing from '../pictures/Drawing';
 import StoneWindow, {SURROUND_RATIO} from '../pictures/StoneWindow';
@@ -17,7 +18,9 @@ export default function NaveWindow({
     (height * (isWide ? 0.7 : share)) / SURROUND_RATIO,
   );
   const lancet = (
-    <Drawing height={size * 0.78} name="lancet" width={size * 0.14} />
+    <AfterFirstFrame>
+      <Drawing height={size * 0.78} name="lancet" width={size * 0.14} />
+    </AfterFirstFrame>
   );
   return (
     <View style={styles.row}>

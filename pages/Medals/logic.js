@@ -21,9 +21,12 @@ export function useMedal(medal) {
     lessons: useSaved('lessons'),
     favourites: useSaved('favourites'),
   };
+  const isEarned = medal.id in useSaved('medals');
   return {
-    isEarned: medal.id in useSaved('medals'),
-    done: progressTowards(medal, saved, library.ids),
+    isEarned,
+    done: isEarned
+      ? medal.threshold
+      : progressTowards(medal, saved, library.ids),
     criterion: criterionText(medal, t),
   };
 }

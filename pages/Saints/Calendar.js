@@ -1,5 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import AfterFirstFrame from '../../components/layout/AfterFirstFrame';
+import AfterFirstFrame, {
+  useIsPastFirstFrame,
+} from '../../components/layout/AfterFirstFrame';
 import Card from '../../components/layout/Card';
 import Column from '../../components/layout/Column';
 import MonthStepper from '../../components/saints/MonthStepper';
@@ -18,6 +20,7 @@ import DayPane from './DayPane';
 export default function Calendar({bar, feast, onChoose}) {
   const {t} = useLanguage();
   const openSaint = useOpenSaint();
+  const hasStars = useIsPastFirstFrame();
   const month = monthOfFeast(feast);
   const weeks = weeksOf(yearOf(useToday()), month);
   const lacksLeapDay = month === 2 && !weeks.flat().includes(LEAP_DAY);
@@ -30,6 +33,7 @@ export default function Calendar({bar, feast, onChoose}) {
     day ? (
       <DayPane
         feast={day}
+        hasStars={hasStars}
         isChosen={day === feast}
         key={day}
         onPress={() => open(day)}

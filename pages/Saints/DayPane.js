@@ -5,7 +5,6 @@ import Copy from '../../components/text/Copy';
 import {library} from '../../data/Library';
 import {useLanguage, useSaved} from '../../data/Store/hooks';
 import {dayOfFeast} from '../../logic/feastDays';
-import {arrange} from '../../styles/arrange';
 import {palette} from '../../styles/palette';
 
 const GLASSES = [
@@ -20,27 +19,33 @@ const GLASSES = [
   'emerald',
 ];
 
-export default function DayPane({feast, isChosen, onPress}) {
+function Stars({met, isLit}) {
+  return (
+    <View style={styles.stars}>
+      {met.map((isMet, i) => (
+        <Icon
+          colour={isLit ? 'glow' : 'slate'}
+          key={i}
+          name={isMet ? 'star' : 'star-outline'}
+          size={18}
+        />
+      ))}
+    </View>
+  );
+}
+
+export default function DayPane({feast, isChosen, hasStars, onPress}) {
   const {t, formatFeast} = useLanguage();
   const stars = useSaved('stars');
   const day = dayOfFeast(feast);
   const met = library.saintIdsOn(feast).map(id => id in stars);
   const isLit = met.includes(true) && !isChosen;
   const glass = isLit ? GLASSES[day % GLASSES.length] : 'linen';
-  const marks = met.map((isMet, i) => (
-    <Icon
-      colour={isLit ? 'glow' : 'slate'}
-      key={i}
-      name={isMet ? 'star' : 'star-outline'}
-      size={18}
-    />
-  ));
   return (
     <Tappable
       label={`${formatFeast(feast)}. ${t(met.includes(false) ? 'saint.starWaiting' : 'saint.starEarned')}`}
       onPress={onPress}
       style={[
-        arrange.centre,
         styles.pane,
         {backgroundColor: palette[isChosen ? 'amber' : glass]},
       ]}
@@ -48,16 +53,18 @@ export default function DayPane({feast, isChosen, onPress}) {
       <Copy colour={isLit ? 'white' : 'lead'} keepsSize variant="label">
         {day}
       </Copy>
-      {marks.length > 1 ? <View style={styles.stars}>{marks}</View> : marks}
+      {hasStars && <Stars isLit={isLit} met={met} />}
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   pane: {
+    alignItems: 'center',
     boxShadow: 'inset 0px 0px 10px rgba(18, 41, 44, 0.2)',
     flex: 1,
     minHeight: 54,
+    paddingTop: 6,
   },
   stars: {flexDirection: 'row'},
 });

@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import AfterFirstFrame from '../../../components/layout/AfterFirstFrame';
 import Card from '../../../components/layout/Card';
 import Bitmap from '../../../components/pictures/Bitmap';
 import {PICTURE_RATIO} from '../../../components/pictures/Picture';
@@ -53,7 +54,11 @@ function PageTile({page, fills, width, onChoose}) {
       style={[styles.tile, shape]}
       testID={`colouring.page.${page.id}`}>
       <View>
-        {fills && <Colours fills={fills} page={page} width={inner} />}
+        {fills && (
+          <AfterFirstFrame>
+            <Colours fills={fills} page={page} width={inner} />
+          </AfterFirstFrame>
+        )}
         <Bitmap
           height={inner * PICTURE_RATIO}
           source={lineArtSource(page.svgKey)}

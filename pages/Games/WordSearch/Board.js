@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import AfterFirstFrame from '../../../components/layout/AfterFirstFrame';
 import Column from '../../../components/layout/Column';
 import {useScreen} from '../../../components/layout/useScreen';
 import {useLanguage} from '../../../data/Store/hooks';
@@ -38,7 +39,9 @@ export default function Board({round, onFinish}) {
         <Column style={styles.tall}>
           <WordList hunt={hunt} isStrip={height < 700} />
           {grid}
-          <HuntNote hunt={hunt} />
+          <AfterFirstFrame>
+            <HuntNote hunt={hunt} />
+          </AfterFirstFrame>
         </Column>
       )}
       {hunt.isComplete && (
