@@ -13,6 +13,9 @@ export const listOf = fits => value =>
   Array.isArray(value) && value.every(fits);
 export const mapOf = fits => value =>
   isObject(value) && Object.values(value).every(fits);
-export const withFields = fields => value =>
-  isObject(value) &&
-  Object.entries(fields).every(([name, fits]) => fits(value[name]));
+
+export function withFields(fields) {
+  const names = Object.keys(fields);
+  return value =>
+    isObject(value) && names.every(name => fields[name](value[name]));
+}
