@@ -5,15 +5,19 @@ import {noteDragEnd} from '../buttons/taps';
 
 export const HOME = {x: 0, y: 0};
 
+const ignore = () => {};
+
 /**
  * Follows a finger from its `grip`, by an `offset` that glides back once it
  * lifts. Each callback is given the grip and the finger's point, measured in
  * the detector's view or else `inWindow`. A drag that the system cuts short is
- * released at null.
+ * released at null. `onTouch` hears of every touch, dragged or not: its point,
+ * then null.
  */
 export function useDrag({
   enabled = true,
   inWindow = false,
+  onTouch = ignore,
   onMove,
   onStart = onMove,
   onRelease,
@@ -32,6 +36,7 @@ export function useDrag({
     onBegin: event => {
       'worklet';
       grip.set(pointOf(event));
+      scheduleOnRN(onTouch, pointOf(event));
     },
     onActivate: event => {
       'worklet';
@@ -52,6 +57,10 @@ export function useDrag({
         grip.get(),
         event.canceled ? null : pointOf(event),
       );
+    },
+    onFinalize: () => {
+      'worklet';
+      scheduleOnRN(onTouch, null);
     },
   });
   return {pan, grip, offset};

@@ -59,3 +59,15 @@ test('tapping both ends does as well, on a small phone in French', async ({
   await app.tap('search.finish');
   await expect(app.get('results.summary')).toContainText('4 mots');
 });
+
+test('a letter lights up while it is pressed', async ({app, page}) => {
+  await app.open();
+  await startHunt(app, 'small');
+  const letter = app.get('search.cell.8');
+  await letter.hover();
+  await page.mouse.down();
+  await expect(letter).toHaveCSS('background-color', 'rgb(255, 224, 138)');
+  await page.mouse.up();
+  await expect(letter).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+  await expect(letter).toHaveAccessibleName(/, chosen$/);
+});

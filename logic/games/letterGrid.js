@@ -31,17 +31,24 @@ export const runFrom = (start, direction, length, side) =>
     .map(steps => stepFrom(start, direction, steps, side))
     .filter(cell => cell !== undefined);
 
-/** The straight run nearest to a stroke, whose points are measured in cells from the grid's corner. */
-export function runAlong(from, to, side) {
-  const [x, y] = [from.x, from.y].map(at =>
+/** The cell nearest to a point, which is measured in cells from the grid's corner. */
+export function cellAt(point, side) {
+  const [x, y] = [point.x, point.y].map(at =>
     Math.min(side - 1, Math.max(0, Math.floor(at))),
   );
+  return y * side + x;
+}
+
+/** The straight run nearest to a stroke between two such points. */
+export function runAlong(from, to, side) {
+  const start = cellAt(from, side);
+  const {x, y} = pointOf(start, side);
   const [across, down] = [to.x - x - 0.5, to.y - y - 0.5];
   const eighth = Math.round(Math.atan2(down, across) / (Math.PI / 4));
   const direction = DIRECTIONS[wrap(eighth, DIRECTIONS.length)];
   const [stepX, stepY] = direction;
   const steps = (across * stepX + down * stepY) / (stepX ** 2 + stepY ** 2);
-  return runFrom(y * side + x, direction, Math.round(steps) + 1, side);
+  return runFrom(start, direction, Math.round(steps) + 1, side);
 }
 
 /** Each letter leads to those that can follow it, and a word's last letter `isEnd`. */

@@ -17,7 +17,7 @@ export default function LetterGrid({round, hunt, width}) {
   const {side} = round;
   const cellSize = Math.floor((width - 2 * FRAME) / side);
   const grid = {side, cellSize};
-  const {pan, stroke} = useStroke({
+  const {pan, pressed, stroke} = useStroke({
     ...grid,
     enabled: !hunt.isComplete,
     onStroke: hunt.stroke,
@@ -46,6 +46,7 @@ export default function LetterGrid({round, hunt, width}) {
             cellSize={cellSize}
             chosen={chosen}
             hunt={hunt}
+            pressed={stroke ? null : pressed}
             round={round}
           />
         </View>

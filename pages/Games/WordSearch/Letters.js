@@ -39,6 +39,7 @@ export default function Letters({
   round: {side, letters},
   hunt,
   chosen,
+  pressed,
   cellSize,
 }) {
   const {t} = useLanguage();
@@ -55,6 +56,7 @@ export default function Letters({
   );
   const found = hunt.found.flatMap(word => word.cells);
   const stateOf = cell =>
+    (cell === pressed && 'pressed') ||
     (chosen.includes(cell) && 'chosen') ||
     (hunt.hinted?.cells[0] === cell && 'ringed') ||
     (found.includes(cell) && 'found');
@@ -88,6 +90,7 @@ const styles = StyleSheet.create({
     includeFontPadding: false,
     textAlign: 'center',
   },
+  pressed: {backgroundColor: palette.glow, borderRadius: radius.round},
   found: {color: palette.white},
   ringed: {
     backgroundColor: palette.glow,

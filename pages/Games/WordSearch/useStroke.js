@@ -1,10 +1,14 @@
 import {useState} from 'react';
 import {useDrag} from '../../../components/dragging/useDrag';
-import {runAlong} from '../../../logic/games/letterGrid';
+import {cellAt, runAlong} from '../../../logic/games/letterGrid';
 
-/** Follows a finger across the grid. `stroke` is the run beneath it, which goes to `onStroke` as it lifts. */
+/**
+ * Follows a finger across the grid from the `pressed` cell. `stroke` is the run
+ * beneath it, which goes to `onStroke` as it lifts.
+ */
 export function useStroke({side, cellSize, enabled, onStroke}) {
   const [stroke, setStroke] = useState(null);
+  const [pressed, setPressed] = useState(null);
   const inCells = ({x, y}) => ({x: x / cellSize, y: y / cellSize});
   const runOf = (from, to) => runAlong(inCells(from), inCells(to), side);
 
@@ -21,6 +25,11 @@ export function useStroke({side, cellSize, enabled, onStroke}) {
     }
   }
 
-  const {pan} = useDrag({enabled, onMove: follow, onRelease: lift});
-  return {pan, stroke};
+  const {pan} = useDrag({
+    enabled,
+    onTouch: point => setPressed(point && cellAt(inCells(point), side)),
+    onMove: follow,
+    onRelease: lift,
+  });
+  return {pan, pressed, stroke};
 }
