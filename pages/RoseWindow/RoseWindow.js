@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import RoundButton from '../../components/buttons/RoundButton';
+import AfterFirstFrame from '../../components/layout/AfterFirstFrame';
 import Card from '../../components/layout/Card';
 import Column from '../../components/layout/Column';
 import Page from '../../components/layout/Page';
@@ -81,20 +82,22 @@ export default function RoseWindow({route, navigation}) {
         <Copy centred colour="linen" variant="note">
           {t('rose.how')}
         </Copy>
-        <Card style={[arrange.stack, styles.month]}>
-          <MonthStepper
-            month={month}
-            onChange={showMonth}
-            testID="rose.month"
-          />
-          <SaintRow
-            colour="honey"
-            heading={t(`rose.${reason}`)}
-            onOpen={openSaint}
-            saint={saint}
-            testID="rose.saint"
-          />
-        </Card>
+        <AfterFirstFrame>
+          <Card style={[arrange.stack, styles.month]}>
+            <MonthStepper
+              month={month}
+              onChange={showMonth}
+              testID="rose.month"
+            />
+            <SaintRow
+              colour="honey"
+              heading={t(`rose.${reason}`)}
+              onOpen={openSaint}
+              saint={saint}
+              testID="rose.saint"
+            />
+          </Card>
+        </AfterFirstFrame>
       </Column>
     </Page>
   );
