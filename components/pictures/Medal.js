@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import AfterFirstFrame from '../layout/AfterFirstFrame';
 import Backdrop from './Backdrop';
 import Drawing from './Drawing';
 
@@ -19,13 +20,15 @@ export default function Medal({medal, isEarned, size}) {
         styles.medal,
         {width: size, height: size * 1.06, paddingTop: size * 0.23},
       ]}>
-      <Backdrop
-        name={`medal-${isEarned ? HUES[medal.criterionType] : 'stone'}`}
-      />
-      <Drawing
-        name={`${isEarned ? 'emblem' : 'stone'}-${medal.emblem}`}
-        width={size * 0.46}
-      />
+      <AfterFirstFrame>
+        <Backdrop
+          name={`medal-${isEarned ? HUES[medal.criterionType] : 'stone'}`}
+        />
+        <Drawing
+          name={`${isEarned ? 'emblem' : 'stone'}-${medal.emblem}`}
+          width={size * 0.46}
+        />
+      </AfterFirstFrame>
     </View>
   );
 }
